@@ -1,0 +1,54 @@
+import type { DateRange, LocalDate, LocalTime } from '../time/dates';
+
+export interface ShiftHours {
+  start: LocalTime;
+  /** Before `start` means the next day; equal to it means 24 hours. */
+  end: LocalTime;
+  breakMin: number;
+  /** The unscheduled middle of a split shift. */
+  gap?: { start: LocalTime; end: LocalTime } | null;
+}
+
+/** A schedule's week. Its own hours are the usual hours. */
+export interface WeekPlan extends ShiftHours {
+  weekdays: number[];
+  graceMin: number;
+  overrides?: (ShiftHours & { weekday: number })[];
+}
+
+export interface ScheduleVersion extends WeekPlan {
+  from: LocalDate;
+}
+
+export interface RotationStep {
+  /** Null for days off. */
+  scheduleId: string | null;
+  days: number;
+}
+
+/** Holds either one schedule or a rotation, which repeats from `from`. */
+export interface Assignment {
+  id: string;
+  from: LocalDate;
+  to: LocalDate | null;
+  scheduleId: string | null;
+  rotation: RotationStep[] | null;
+}
+
+/** All that decides which shift an employee has on a date. */
+export interface ShiftSources {
+  /** By schedule id, oldest first. The first version covers all earlier dates. */
+  schedules: Record<string, ScheduleVersion[]>;
+  /** In the order made: the last one that covers a date wins. The first covers all earlier dates. */
+  assignments: Assignment[];
+}
+
+/** All that decides what a date means for one employee, apart from their punches. */
+export interface WorkCalendar extends ShiftSources {
+  holidays: LocalDate[];
+  leaves: (DateRange & { paid: boolean })[];
+  joinedOn: LocalDate | null;
+  leftOn: LocalDate | null;
+  /** Null until the person is able to punch: every day is then untracked. */
+  trackedFrom: LocalDate | null;
+}

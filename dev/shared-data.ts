@@ -1,0 +1,26 @@
+import { existsSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+
+// Photos and voices of real people are third-party data, so they live beside the repository.
+const SHARED = path.resolve(import.meta.dirname, '../../shared');
+
+export function sharedPath(...parts: string[]): string {
+  return path.join(SHARED, ...parts);
+}
+
+/** The paths inside a shared folder, in name order. */
+export function sharedEntries(...parts: string[]): string[] {
+  const folder = path.resolve(SHARED, ...parts);
+  return readdirSync(folder)
+    .sort()
+    .map(name => path.join(folder, name));
+}
+
+/** Whether tests that need this folder must be skipped. In CI a missing folder is an error. */
+export function lacksSharedData(folder: 'faces' | 'voices'): boolean {
+  if (existsSync(sharedPath(folder))) return false;
+  const reason = `../shared/${folder} is missing`;
+  if (process.env.CI) throw new Error(`${reason}, and CI may not skip tests`);
+  console.warn(`Skipping the tests that need real ${folder}: ${reason}.`);
+  return true;
+}
