@@ -17,6 +17,8 @@ export interface Spec extends TurboModule {
   /** Switching it off restores the earlier level. */
   setFullBrightness(on: boolean): void;
   playTone(success: boolean): void;
+  /** Must resolve before a map is mounted. Until then Google's SDK has not been given its key. */
+  startMaps(key: string): Promise<void>;
 }
 
 export const nativeDevice = TurboModuleRegistry.getEnforcing<Spec>('PabandDevice');
