@@ -1,0 +1,57 @@
+import sharp from 'sharp';
+import { SampleRefused, type KeptSample } from '../matcher';
+import type { Picture } from './sampling';
+
+const MAX_BYTES = 10 * 1024 * 1024;
+const MAX_PIXELS = 50_000_000;
+const LONGEST_SIDE = 640;
+
+// Uploads never reach the parsers of other formats, SVG's among them.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
+// No photo is decoded twice, so a cache would only keep faces in memory.
+sharp.cache(false);
+
+/** Reads no more than the header. A file without one is left for `decodePhoto` to turn down. */
+export async function refuseOversized(photo: Uint8Array): Promise<void> {
+  if (photo.length > MAX_BYTES) throw new SampleRefused('The photo is larger than 10 MB');
+  if ((await declaredPixels(photo)) > MAX_PIXELS) {
+    throw new SampleRefused('The photo has more than 50 megapixels');
+  }
+}
+
+async function declaredPixels(photo: Uint8Array): Promise<number> {
+  try {
+    const { width, height } = await sharp(photo, { limitInputPixels: false }).metadata();
+    return width * height;
+  } catch {
+    return 0;
+  }
+}
+
+/** The photo upright and at working size, or null unless it is a whole JPEG, PNG or WebP. */
+export async function decodePhoto(photo: Uint8Array): Promise<Picture | null> {
+  try {
+    // Some phone cameras write JPEGs that draw warnings, yet decode in full.
+    const { data, info } = await sharp(photo, { failOn: 'error', limitInputPixels: MAX_PIXELS })
+      .autoOrient()
+      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .flatten()
+      .toColourspace('srgb')
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    return { rgb: data, width: info.width, height: info.height };
+  } catch {
+    return null;
+  }
+}
+
+/** Made from the pixels alone, so none of the upload's metadata survives. */
+export async function encodePhoto({ rgb, width, height }: Picture): Promise<KeptSample> {
+  const bytes = await sharp(rgb, { raw: { width, height, channels: 3 } })
+    .jpeg({ quality: 85 })
+    .toBuffer();
+  return { bytes, mediaType: 'image/jpeg' };
+}
