@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#27702D</color>
+</resources>
