@@ -22,13 +22,36 @@ const ZONE_OFFSET = 5 * HOUR;
 
 const EPOCH_WEEKDAY = 4;
 
-/** Days since 1970-01-01. */
-export function dayNumber(date: LocalDate): number {
-  return Date.parse(date) / DAY;
+const REMEMBERED_DATES = 4096;
+
+// A payroll run converts the same few dates for every employee, and Date is slow at it.
+function remembering<K, V>(convert: (key: K) => V): (key: K) => V {
+  const known = new Map<K, V>();
+  return key => {
+    let value = known.get(key);
+    if (value === undefined) {
+      if (known.size >= REMEMBERED_DATES) known.clear();
+      value = convert(key);
+      known.set(key, value);
+    }
+    return value;
+  };
 }
 
-export function dateOfDayNumber(day: number): LocalDate {
-  return new Date(day * DAY).toISOString().slice(0, 10);
+/** Days since 1970-01-01. */
+export const dayNumber = remembering((date: LocalDate): number => Date.parse(date) / DAY);
+
+export const dateOfDayNumber = remembering((day: number): LocalDate =>
+  new Date(day * DAY).toISOString().slice(0, 10),
+);
+
+export function startOfDayNumber(day: number): Instant {
+  return day * DAY - ZONE_OFFSET;
+}
+
+/** Minutes since the Unix epoch, with the seconds dropped. */
+export function minuteNumber(at: Instant): number {
+  return Math.floor(at / MINUTE);
 }
 
 export function dayNumberAt(at: Instant): number {
@@ -48,7 +71,7 @@ export function minutesOfDay(time: LocalTime): number {
 }
 
 export function instantAt(date: LocalDate, time: LocalTime = '00:00'): Instant {
-  return dayNumber(date) * DAY + minutesOfDay(time) * MINUTE - ZONE_OFFSET;
+  return startOfDayNumber(dayNumber(date)) + minutesOfDay(time) * MINUTE;
 }
 
 export function toIso(at: Instant): string {
@@ -65,7 +88,11 @@ export function addDays(date: LocalDate, days: number): LocalDate {
 
 /** 0 is Sunday. */
 export function weekdayOf(date: LocalDate): number {
-  return (((dayNumber(date) + EPOCH_WEEKDAY) % 7) + 7) % 7;
+  return weekdayOfDayNumber(dayNumber(date));
+}
+
+export function weekdayOfDayNumber(day: number): number {
+  return (((day + EPOCH_WEEKDAY) % 7) + 7) % 7;
 }
 
 export function datesIn({ from, to }: DateRange): LocalDate[] {

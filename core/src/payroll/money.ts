@@ -1,0 +1,22 @@
+export const PAISA_PER_RUPEE = 100;
+
+// A month of minutes times a rate cut off here is still right to well under a rupee.
+const RATE_DECIMALS = 5;
+
+/** "Rs 60,000", "Rs 12.50" or "-Rs 400". */
+export function formatRupees(paisa: number): string {
+  return format(paisa, 2);
+}
+
+/** A day or minute rate, with enough decimals to check its line by hand: "Rs 4.16667". */
+export function formatRate(paisa: number): string {
+  return format(paisa, RATE_DECIMALS);
+}
+
+function format(paisa: number, decimals: number): string {
+  const rupees = (Math.abs(paisa) / PAISA_PER_RUPEE).toFixed(decimals);
+  const whole = rupees.slice(0, -decimals - 1).replace(/\B(?=(\d{3})+$)/g, ',');
+  const fraction = rupees.slice(-decimals).replace(/0+$/, '');
+  const sign = paisa < 0 && Number(rupees) > 0 ? '-' : '';
+  return `${sign}Rs ${whole}${fraction && `.${fraction.padEnd(2, '0')}`}`;
+}
