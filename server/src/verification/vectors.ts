@@ -1,6 +1,6 @@
 export type ScorePoint = readonly [cosine: number, score: number];
 
-function dot(a: Float32Array, b: Float32Array): number {
+export function dot(a: Float32Array, b: Float32Array): number {
   if (a.length !== b.length) throw new Error(`Vectors of ${a.length} and ${b.length} values`);
   let sum = 0;
   for (let i = 0; i < a.length; i++) sum += a[i]! * b[i]!;
