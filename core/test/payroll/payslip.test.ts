@@ -1,0 +1,143 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { summarizeDays } from '@paband/core/attendance/days';
+import type { TimedPunch } from '@paband/core/attendance/sequence';
+import { BASIS_DAYS, DEFAULT_PAYROLL_RULE, LATE_POLICIES } from '@paband/core/payroll/model';
+import { formatRate } from '@paband/core/payroll/money';
+import { computePayslip, type PayslipInput } from '@paband/core/payroll/payslip';
+import { paidPeriod, regularPeriod, type Period } from '@paband/core/payroll/periods';
+import { anyCalendar, anyPunches, SEEDED } from '../support/arbitraries';
+import { AFTER_ALL_CASES, calendarOfCase, PAYROLL_CASES } from '../support/cases';
+import { calendarOf, OFFICE, punches } from '../support/workplace';
+
+const UNTRACKED = { trackedFrom: null };
+
+/** November on Rs 60,000, with days that have no punches paid in full. */
+function payslip(fields: Partial<PayslipInput>, made: TimedPunch[] = [], finalized: Period[] = []) {
+  const input = {
+    month: '2026-11',
+    rule: DEFAULT_PAYROLL_RULE,
+    salaryPaisa: 6_000_000,
+    calendar: calendarOf([OFFICE], UNTRACKED),
+    oneOffs: [],
+    ...fields,
+  };
+  const period = paidPeriod(input.month, input.rule.cutoffDay, finalized);
+  return computePayslip({
+    ...input,
+    days: summarizeDays(input.calendar, made, period, AFTER_ALL_CASES),
+  });
+}
+
+test.each(PAYROLL_CASES)('worked example: $name', worked => {
+  const { month, rules: rule, monthlySalaryPaisa: salaryPaisa } = worked;
+  const figures = payslip(
+    { month, rule, salaryPaisa, calendar: calendarOfCase(worked) },
+    punches(...worked.punches),
+  );
+  expect(figures).toMatchObject(worked.expect);
+});
+
+test('overtime is priced by the usual hours in force on each day', () => {
+  const halfSaturday = { weekday: 6, start: '09:00', end: '13:00', breakMin: 0 };
+  const shortHours = { ...OFFICE, end: '14:00', breakMin: 0, from: '2026-11-16' };
+  const calendar = calendarOf([{ ...OFFICE, overrides: [halfSaturday] }, shortHours], UNTRACKED);
+  const made = punches(
+    'in 2026-11-07T09:00',
+    'out 2026-11-07T14:00',
+    'in 2026-11-16T09:00',
+    'out 2026-11-16T14:30',
+  );
+  expect(payslip({ calendar }, made).lines).toMatchObject([
+    {
+      kind: 'base',
+      amountPaisa: 6_000_000,
+      terms: [{ quantity: 30, unit: 'day', ratePaisa: 200_000 }],
+    },
+    {
+      kind: 'overtime',
+      amountPaisa: 90_000,
+      terms: [
+        { quantity: 60, unit: 'minute', ratePaisa: 200_000 / 480, multiplier: 2 },
+        { quantity: 30, unit: 'minute', ratePaisa: 200_000 / 300, multiplier: 2 },
+      ],
+    },
+  ]);
+});
+
+test('a period that a new cutoff made longer or shorter keeps its regular day rate', () => {
+  expect(payslip({}, [], [regularPeriod('2026-10', 26)]).basePaisa).toBe(36 * 200_000);
+  const fields = { rule: { ...DEFAULT_PAYROLL_RULE, cutoffDay: 26 }, salaryPaisa: 6_200_000 };
+  expect(payslip(fields, [], [regularPeriod('2026-10', 1)]).basePaisa).toBe(25 * 200_000);
+});
+
+test('one-off lines are rounded alike whether added or deducted', () => {
+  const oneOffs = [
+    { label: 'Eid bonus', amountPaisa: 500_050 },
+    { label: 'Advance', amountPaisa: -1_000_050 },
+  ];
+  const { lines, oneOffPaisa, netPaisa } = payslip({ oneOffs });
+  expect(lines.slice(1)).toMatchObject([
+    { label: 'Eid bonus', amountPaisa: 500_100 },
+    { label: 'Advance', amountPaisa: -1_000_100 },
+  ]);
+  expect([oneOffPaisa, netPaisa]).toEqual([-500_000, 5_500_000]);
+});
+
+test('a period with no rostered day is paid by its dates', () => {
+  const calendar = calendarOf([{ ...OFFICE, weekdays: [] }]);
+  const figures = payslip({ calendar, rule: { ...DEFAULT_PAYROLL_RULE, basisDays: 'scheduled' } });
+  expect(figures).toMatchObject({ rateDays: 30, netPaisa: 6_000_000 });
+});
+
+test('minutes on a day of no scheduled length are counted but not priced', () => {
+  const made = punches('in 2026-11-02T09:00', 'out 2026-11-02T11:00');
+  expect(payslip({ calendar: calendarOf([]) }, made)).toMatchObject({
+    otMin: 120,
+    otPaisa: 0,
+    netPaisa: 6_000_000,
+  });
+});
+
+test('the net is the sum of whole-rupee lines, each of which its printed working explains', () => {
+  const anyInput = fc.record({
+    calendar: anyCalendar,
+    salaryPaisa: fc.nat(100_000_000),
+    oneOffs: fc.array(
+      fc.record({
+        label: fc.constant('Advance'),
+        amountPaisa: fc.integer({ min: -5e6, max: 5e6 }),
+      }),
+      { maxLength: 2 },
+    ),
+    rule: fc.record({
+      basisDays: fc.constantFrom(...BASIS_DAYS),
+      latePolicy: fc.constantFrom(...LATE_POLICIES),
+      absenceDeduct: fc.boolean(),
+      otMultiplier: fc.integer({ min: 100, max: 300 }).map(percent => percent / 100),
+      cutoffDay: fc.integer({ min: 1, max: 28 }),
+    }),
+  });
+  const printed = (ratePaisa: number) => Number(formatRate(ratePaisa).replace(/Rs |,/g, ''));
+  fc.assert(
+    fc.property(anyInput, anyPunches, (input, made) => {
+      const { lines, netPaisa } = payslip(input, made);
+      expect(netPaisa).toBe(
+        Math.max(
+          0,
+          lines.reduce((sum, line) => sum + line.amountPaisa, 0),
+        ),
+      );
+      for (const { kind, amountPaisa, terms } of lines) {
+        const rupees = Math.abs(amountPaisa) / 100;
+        const byHand = terms.reduce(
+          (sum, term) => sum + term.quantity * printed(term.ratePaisa) * term.multiplier,
+          0,
+        );
+        expect(rupees % 1).toBe(0);
+        if (kind !== 'one_off') expect(Math.abs(byHand - rupees)).toBeLessThan(1);
+      }
+    }),
+    SEEDED,
+  );
+});
