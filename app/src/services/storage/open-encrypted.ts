@@ -12,7 +12,7 @@ import { StoreFullError, StoreLockedError } from './errors';
 
 const STORE_ID = 'paband';
 const KEYCHAIN_SERVICE = 'paband.store';
-const MARKER = '#marker';
+export const MARKER = '#marker';
 const KEY_LENGTH = 32;
 const KEY_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
 

@@ -1,5 +1,5 @@
 import { StoreFullError } from './errors';
-import { type EncryptedStore, openEncryptedStore } from './open-encrypted';
+import { type EncryptedStore, MARKER, openEncryptedStore } from './open-encrypted';
 import type { KeyValueStore } from './types';
 
 let opening: Promise<EncryptedStore> | undefined;
@@ -28,7 +28,7 @@ export const store: KeyValueStore = {
     const { mmkv } = await open();
     return mmkv
       .getAllKeys()
-      .filter(key => key.startsWith(prefix))
+      .filter(key => key.startsWith(prefix) && key !== MARKER)
       .sort();
   },
 

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { useOnline } from '../../hooks/useOnline';
+import { StreetMap } from '../../services/location/StreetMap';
+import type { FencePictureProps } from '../../services/location/types';
+import { FenceDrawing } from './FenceDrawing';
+
+interface Props extends FencePictureProps {
+  /** Whether the company's admin has agreed that Google sees the area viewed. */
+  mapEnabled: boolean;
+}
+
+export function FenceMap({ mapEnabled, ...picture }: Props): ReactElement {
+  const online = useOnline();
+  const drawing = <FenceDrawing {...picture} />;
+  return mapEnabled && online ? <StreetMap {...picture} fallback={drawing} /> : drawing;
+}

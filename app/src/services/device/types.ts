@@ -1,0 +1,12 @@
+import type { DevicePlatform } from '@paband/core/attendance/vocabulary';
+
+export interface Device {
+  platform: DevicePlatform;
+  /** Only a suggestion: iOS says just "iPad", and a browser gives an empty one. */
+  name(): Promise<string>;
+  /** Keeps the screen on until the returned function is called. */
+  keepAwake(): () => void;
+  /** Turns the screen fully up, where that is possible, until the returned function is called. */
+  brighten(): () => void;
+  playTone(tone: 'success' | 'failure'): void;
+}

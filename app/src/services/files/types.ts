@@ -1,0 +1,26 @@
+/** A photo, a recording or any other file, held in memory. */
+export interface Sample {
+  bytes: Uint8Array;
+  mediaType: string;
+}
+
+export type FormPart = readonly [field: string, value: string | Sample];
+
+/** Builds a multipart body with the parts in order. It is good only until `send` settles. */
+export type WithFormData = <Result>(
+  parts: readonly FormPart[],
+  send: (form: FormData) => Promise<Result>,
+) => Promise<Result>;
+
+export interface Files {
+  /** Opens the share sheet on a phone, and downloads in a browser. */
+  save(name: string, file: Sample): Promise<void>;
+  /** Null when the person cancels. Phones withhold the name and type, so judge it by its bytes. */
+  pickSpreadsheet(): Promise<Sample | null>;
+}
+
+export interface PdfPagesProps {
+  bytes: Uint8Array;
+  title: string;
+  onError: () => void;
+}
