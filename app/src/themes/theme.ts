@@ -4,6 +4,8 @@ import { type Typography, typographyFor } from './typography';
 
 export type ColorScheme = 'dark' | 'light';
 
+export const PALETTES: Record<ColorScheme, Colors> = { dark: darkColors, light: lightColors };
+
 export const SPACE = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 export type Space = keyof typeof SPACE;
 
@@ -31,11 +33,11 @@ declare module 'styled-components/native' {
   export interface DefaultTheme extends Theme {}
 }
 
-export function buildTheme(scheme: ColorScheme, language: Language): Theme {
+export function buildTheme(scheme: ColorScheme, language: Language, rtl: boolean): Theme {
   return {
     scheme,
-    colors: scheme === 'dark' ? darkColors : lightColors,
-    rtl: language === 'ur',
+    colors: PALETTES[scheme],
+    rtl,
     ...typographyFor(language),
   };
 }

@@ -40,3 +40,6 @@ export function typographyFor(language: Language): Typography {
     leading: language === 'ur' ? 1.7 : 1.4,
   };
 }
+
+/** Safari on an iPhone zooms the page when a field with smaller text than 16 takes focus. */
+export const INPUT_TEXT_SIZE = Platform.OS === 'web' ? 16 : TEXT_VARIANTS.label.size;

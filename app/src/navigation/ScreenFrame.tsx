@@ -1,0 +1,52 @@
+import { type ParamListBase, type RouteProp, useIsFocused } from '@react-navigation/native';
+import { type ComponentType, createElement, lazy, type ReactElement, Suspense, use } from 'react';
+import { Platform, View } from 'react-native';
+import { ErrorBoundary } from '../components/feedback/ErrorBoundary';
+import { Loading } from '../components/feedback/Loading';
+import { useWide } from '../hooks/useWide';
+import { PlacementContext, SiteMapContext } from './contexts';
+import type { ScreenDefinition } from './model';
+
+const components = new WeakMap<ScreenDefinition, ComponentType>();
+
+function componentOf(screen: ScreenDefinition): ComponentType {
+  // Each definition has already tied its component's props to its parameters.
+  const component =
+    components.get(screen) ??
+    lazy(async () => ({ default: (await screen.load()) as ComponentType }));
+  components.set(screen, component);
+  return component;
+}
+
+/** Loads a route's screen and tells its page where it sits. */
+export function ScreenFrame({ route }: { route: RouteProp<ParamListBase> }): ReactElement | null {
+  const { bar, menu, stacked, punchDisc } = use(SiteMapContext);
+  const wide = useWide();
+  const focused = useIsFocused();
+  const isThis = ({ name }: ScreenDefinition): boolean => name === route.name;
+  const screens = [...menu, ...stacked];
+  const screen = screens.find(isThis);
+  if (!screen) return null;
+
+  const isTab = menu.some(isThis);
+  const aboveBar = isTab && !wide;
+  const placement = {
+    title: screen.title(),
+    hasBack: isTab ? !wide && !bar.some(isThis) : screen !== screens[0],
+    aboveBar,
+    aboveDisc: aboveBar && !!punchDisc,
+  };
+  // A browser would let the Tab key wander into the screens that lie behind this one.
+  const hidden = Platform.OS === 'web' && !focused;
+  return (
+    <View role="main" style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>
+      <PlacementContext value={placement}>
+        <ErrorBoundary>
+          <Suspense fallback={<Loading />}>
+            {createElement(componentOf(screen), route.params)}
+          </Suspense>
+        </ErrorBoundary>
+      </PlacementContext>
+    </View>
+  );
+}

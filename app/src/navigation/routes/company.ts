@@ -1,0 +1,5 @@
+import type { Area } from '../model';
+
+export const companyArea: Area = {
+  screens: [],
+};

@@ -1,0 +1,16 @@
+import { PALETTES } from '../../themes/theme';
+import type { SystemLook } from './types';
+
+export const systemLook: SystemLook = {
+  apply({ scheme, language }) {
+    const root = document.documentElement;
+    const { page, success } = PALETTES[scheme];
+    root.lang = language;
+    root.dir = language === 'ur' ? 'rtl' : 'ltr';
+    root.style.colorScheme = scheme;
+    root.style.backgroundColor = page;
+    root.style.setProperty('--focus-ring', success);
+    document.querySelector('meta[name=theme-color]')?.setAttribute('content', page);
+  },
+  isRightToLeft: language => language === 'ur',
+};
