@@ -1,0 +1,39 @@
+import { object, type InferType } from 'yup';
+import { flag, text, whole } from '../input/fields';
+import { ADMINS, endpoint, PEOPLE } from './endpoint';
+import { bool, int, str } from './shapes';
+
+export const companyShape = object({
+  id: str,
+  name: str,
+  country: str,
+  currency: str,
+  timezone: str,
+  createdAt: str,
+  mapEnabled: bool,
+  browserPunches: bool,
+  retentionDays: int,
+});
+export type Company = InferType<typeof companyShape>;
+
+export const getCompany = endpoint({
+  method: 'GET',
+  path: '/company',
+  summary: 'The company and its settings',
+  allow: PEOPLE,
+  response: companyShape,
+});
+
+export const updateCompany = endpoint({
+  method: 'PATCH',
+  path: '/company',
+  summary: 'Change the settings given',
+  allow: ADMINS,
+  body: object({
+    name: text(120),
+    mapEnabled: flag,
+    browserPunches: flag,
+    retentionDays: whole(7, 3650, 'retention_range'),
+  }),
+  response: companyShape,
+});
