@@ -1,0 +1,23 @@
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { parseArgs, promisify } from 'node:util';
+import { bundleForNode } from './build/bundle';
+import { buildFace } from './build/face';
+import { buildVoice } from './build/voice';
+
+const ROOT = path.resolve(import.meta.dirname, '..');
+
+const { values } = parseArgs({ options: { out: { type: 'string', default: 'dist' } } });
+const outDir = path.resolve(ROOT, values.out);
+
+await Promise.all([
+  bundleForNode({
+    entry: path.join(ROOT, 'server/src/cli/main.ts'),
+    outFile: path.join(outDir, 'cli.js'),
+  }),
+  buildFace(outDir),
+  buildVoice(outDir),
+  promisify(execFile)('npx', ['vite', 'build', '--emptyOutDir', '--outDir', `${outDir}/web`], {
+    cwd: path.join(ROOT, 'app'),
+  }),
+]);

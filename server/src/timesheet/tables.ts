@@ -1,0 +1,23 @@
+import type { PunchType, RequestStatus } from '@paband/core/attendance/vocabulary';
+import type { Instant, LocalDate } from '@paband/core/time/dates';
+
+export interface CorrectionRow {
+  companyId: string;
+  id: string;
+  employeeId: string;
+  date: LocalDate;
+  requestedType: PunchType;
+  requestedAt: Instant;
+  until: Instant | null;
+  reason: string;
+  replacesPunchId: string | null;
+  status: RequestStatus;
+  reviewerId: string | null;
+  reviewNote: string | null;
+  reviewedAt: Instant | null;
+  createdAt: Instant;
+}
+
+export interface TimesheetTables {
+  corrections: CorrectionRow;
+}
