@@ -1,0 +1,60 @@
+import type { Allowance } from './allow-list';
+
+/** The app contacts none of these. Its server's address is a setting and is in no bundle. */
+export const allowedHosts: Allowance[] = [
+  {
+    names: ['clients3.google.com'],
+    sources: ['@react-native-community/netinfo'],
+    reason: 'Its default probe, which the network service replaces before it first listens',
+  },
+  {
+    names: [
+      'dev.to',
+      'docs.swmansion.com',
+      'fb.me',
+      'github.com',
+      'react.dev',
+      'react.i18next.com',
+      'reactnavigation.org',
+      'styled-components.com',
+    ],
+    sources: [
+      '@react-native-community/netinfo',
+      '@react-navigation/*',
+      'css-tree',
+      'prop-types',
+      'react-i18next',
+      'react-native',
+      'react-native-config',
+      'react-native-device-info',
+      'react-native-gesture-handler',
+      'react-native-nitro-modules',
+      'react-native-reanimated',
+      'react-native-toast-message',
+      'react-native-worklets',
+      'styled-components',
+    ],
+    reason: 'Links to documentation, in warnings and errors',
+  },
+  {
+    names: [
+      'bugzilla.mozilla.org',
+      'css-infos.net',
+      'cssdot.ru',
+      'developer.mozilla.org',
+      'drafts.csswg.org',
+      'drafts.fxtf.org',
+      'github.com',
+      'help.dottoro.com',
+      'msdn.microsoft.com',
+      'phrogz.net',
+      'webkit.org',
+      'www.sitepoint.com',
+    ],
+    sources: ['a JSON file'],
+    reason: "Citations in css-tree's grammar tables, which the QR drawing library brings along",
+  },
+  { names: ['www.w3.org'], reason: 'The name of the SVG namespace' },
+  { names: ['localhost'], sources: ['axios'], reason: 'Its origin where there is no web page' },
+  { names: ['example.com', 'paband.example.com'], reason: 'Reserved for examples, as in hints' },
+];
