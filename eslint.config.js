@@ -80,7 +80,18 @@ export default defineConfig(
   {
     files: ['app/src/**', 'app/App.tsx'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import each icon by its own path: Metro would bundle them all.',
+        },
+      ],
+    },
   },
   {
     files: ['app/src/screens/**'],

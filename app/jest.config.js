@@ -17,7 +17,13 @@ module.exports = {
   roots: ['<rootDir>/test', '<rootDir>/src'],
   resolver: 'react-native-reanimated/jest/resolver.js',
   transform: {
-    '\\.(m?js|tsx?)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      {
+        configFile: require.resolve('./babel.config.js'),
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
