@@ -52,6 +52,19 @@ export interface PunchRow {
   reviewNote: string | null;
 }
 
+/** What the next try of a pending punch needs to know of the earlier ones. */
+export interface PendingPunchRow {
+  companyId: string;
+  id: string;
+  /** Why its time or place will have it rejected, once its samples have been checked. */
+  objection: PunchReason | null;
+  /** The hashes of the samples sent last, and of those already counted as an attempt. */
+  lastSent: Json<string[]>;
+  mismatched: Json<string[]>;
+  triedAt: Instant;
+}
+
 export interface PunchTables {
   punches: PunchRow;
+  pendingPunches: PendingPunchRow;
 }

@@ -43,4 +43,14 @@ export async function createPunchTables(schema: SchemaModule): Promise<void> {
       ['review', 'workDay'],
     ],
   });
+  await createCompanyTable(schema, 'pendingPunches', {
+    columns: {
+      id: 'text',
+      objection: 'text?',
+      lastSent: 'text',
+      mismatched: 'text',
+      triedAt: 'big',
+    },
+    references: { id: 'punches' },
+  });
 }

@@ -1,0 +1,106 @@
+import { createHash } from 'node:crypto';
+import { sortBy, uniqBy } from 'es-toolkit';
+import PQueue from 'p-queue';
+import type { CompanyDb } from '../database/company-db';
+import { found } from '../http/problem';
+import type { Download } from '../http/route';
+import type { MediaStore } from '../media/media-store';
+import type { KeptSample } from './matcher';
+
+const FILES_AT_ONCE = 8;
+const ROWS_PER_SWEEP = 200;
+
+export interface SampleFile extends KeptSample {
+  ref: string;
+}
+
+export interface HashClaim {
+  hash: string;
+  ownerId: string;
+}
+
+export function hashOf(bytes: Uint8Array): string {
+  return createHash('sha256').update(bytes).digest('base64url');
+}
+
+/** Lets every call finish before it reports a failure, so that none is still writing afterwards. */
+async function forEachFile<T>(files: T[], work: (file: T) => Promise<void>): Promise<void> {
+  const queue = new PQueue({ concurrency: FILES_AT_ONCE });
+  await queue.addAll(files.map(file => () => work(file))).finally(() => queue.onIdle());
+}
+
+// It asks the database, because a commit that reported a failure may still have gone through.
+async function removeUnlisted(media: MediaStore, db: CompanyDb, refs: string[]): Promise<void> {
+  const listed = await db.selectFrom('samples').select('ref').where('ref', 'in', refs).execute();
+  const unlisted = refs.filter(ref => !listed.some(row => row.ref === ref));
+  await forEachFile(unlisted, ref => media.remove(ref));
+}
+
+/** Makes the files durable, runs the transaction, then removes those that it did not list. */
+export async function transactionWithFiles<T>(
+  media: MediaStore,
+  db: CompanyDb,
+  files: SampleFile[],
+  work: (tx: CompanyDb) => Promise<T>,
+): Promise<T> {
+  if (files.length === 0) return db.transaction(work);
+  const refs = files.map(({ ref }) => ref);
+  try {
+    await forEachFile(files, ({ ref, bytes }) => media.put(ref, bytes));
+    return await db.transaction(work);
+  } finally {
+    await removeUnlisted(media, db, refs);
+  }
+}
+
+/** Gives who owns each hash. The first claim wins, also among transactions that run at once. */
+export async function claimHashes(
+  tx: CompanyDb,
+  claims: HashClaim[],
+): Promise<Map<string, string>> {
+  if (claims.length === 0) return new Map();
+  // In one order, so that two transactions cannot each wait for the other's hash.
+  const rows = sortBy(
+    uniqBy(claims, ({ hash }) => hash),
+    ['hash'],
+  );
+  const owners = await tx
+    .insert('sampleHashes', ...rows)
+    .onConflict(conflict =>
+      conflict
+        .columns(['companyId', 'hash'])
+        .doUpdateSet(eb => ({ ownerId: eb.ref('sampleHashes.ownerId') })),
+    )
+    .returning(['hash', 'ownerId'])
+    .execute();
+  return new Map(owners.map(({ hash, ownerId }) => [hash, ownerId]));
+}
+
+/** Marks samples for `sweepDiscarded`, which runs once the transaction has been committed. */
+export async function discardSamples(
+  tx: CompanyDb,
+  by: 'ref' | 'ownerId',
+  values: string[],
+): Promise<void> {
+  if (values.length === 0) return;
+  await tx.update('samples').set({ purpose: 'discarded' }).where(by, 'in', values).execute();
+}
+
+/** A row goes only after its file, so a crash in between leaves no file that nothing names. */
+export async function sweepDiscarded(media: MediaStore, db: CompanyDb): Promise<void> {
+  const rows = await db
+    .selectFrom('samples')
+    .select('ref')
+    .where('purpose', '=', 'discarded')
+    .limit(ROWS_PER_SWEEP)
+    .execute();
+  if (rows.length === 0) return;
+  const refs = rows.map(({ ref }) => ref);
+  await forEachFile(refs, ref => media.remove(ref));
+  await db.deleteFrom('samples').where('ref', 'in', refs).execute();
+  if (rows.length === ROWS_PER_SWEEP) await sweepDiscarded(media, db);
+}
+
+export async function photoDownload(media: MediaStore, ref?: string | null): Promise<Download> {
+  return { content: found(await media.get(found(ref))), mediaType: 'image/jpeg' };
+}
