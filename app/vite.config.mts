@@ -1,9 +1,6 @@
 import react from '@vitejs/plugin-react';
-import { createRequire } from 'node:module';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-
-const require = createRequire(import.meta.url);
 
 const extensions = [
   '.web.tsx',
@@ -45,14 +42,7 @@ export default defineConfig(({ mode }) => ({
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
   resolve: {
     extensions,
-    alias: [
-      { find: /^react-native$/, replacement: 'react-native-web' },
-      // Its ES build re-exports a type as a value, so take the CommonJS one.
-      {
-        find: /^react-native-curved-bottom-bar$/,
-        replacement: require.resolve('react-native-curved-bottom-bar'),
-      },
-    ],
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   build: { emptyOutDir: true, chunkSizeWarningLimit: 1500, rolldownOptions: { moduleTypes } },

@@ -24,6 +24,12 @@ export interface SchemaForm<Values extends FieldValues> extends UseFormReturn<Va
   fields: Map<string, { current: TextInput | null }>;
 }
 
+function refusedFields(error: unknown): [name: string, message: string][] {
+  const errors = error instanceof ApiError ? error.errors : {};
+  // yup writes `overrides[0].start` where a form writes `overrides.0.start`.
+  return Object.entries(errors).map(([path, text]) => [path.replace(/\[(\d+)]/g, '.$1'), text]);
+}
+
 export function useSchemaForm<Schema extends AnyObjectSchema>(
   schema: Schema,
   defaultValues: DefaultValues<InferType<Schema>>,
@@ -40,7 +46,7 @@ export function useSchemaForm<Schema extends AnyObjectSchema>(
   const busy = useRef(false);
 
   function report(error: unknown): void {
-    const refused = Object.entries((error instanceof ApiError && error.errors) || {});
+    const refused = refusedFields(error);
     const placed = refused.filter(([name]) => fields.has(name));
     placed.forEach(([name, message], index) =>
       form.setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),

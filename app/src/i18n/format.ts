@@ -101,6 +101,8 @@ export function formatDistance(metres: number): string {
 
 /** "Rs 60,000" or "-Rs 400" */
 export function formatMoney(paisa: number): string {
-  const amount = formatRupees(Math.abs(paisa)).replace('Rs ', '');
-  return i18n.t(paisa < 0 ? 'format.minusRupees' : 'format.rupees', { amount });
+  const rupees = formatRupees(paisa);
+  return i18n.language === 'en'
+    ? rupees
+    : i18n.t('format.rupees', { amount: rupees.replace('Rs ', '') });
 }

@@ -1,22 +1,11 @@
 import { type ParamListBase, type RouteProp, useIsFocused } from '@react-navigation/native';
-import { type ComponentType, createElement, lazy, type ReactElement, Suspense, use } from 'react';
+import { type ReactElement, use } from 'react';
 import { Platform, View } from 'react-native';
 import { ErrorBoundary } from '../components/feedback/ErrorBoundary';
-import { Loading } from '../components/feedback/Loading';
 import { useWide } from '../hooks/useWide';
 import { PlacementContext, SiteMapContext } from './contexts';
+import { LazyScreen } from './LazyScreen';
 import type { ScreenDefinition } from './model';
-
-const components = new WeakMap<ScreenDefinition, ComponentType>();
-
-function componentOf(screen: ScreenDefinition): ComponentType {
-  // Each definition has already tied its component's props to its parameters.
-  const component =
-    components.get(screen) ??
-    lazy(async () => ({ default: (await screen.load()) as ComponentType }));
-  components.set(screen, component);
-  return component;
-}
 
 /** Loads a route's screen and tells its page where it sits. */
 export function ScreenFrame({ route }: { route: RouteProp<ParamListBase> }): ReactElement | null {
@@ -42,9 +31,7 @@ export function ScreenFrame({ route }: { route: RouteProp<ParamListBase> }): Rea
     <View role="main" style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>
       <PlacementContext value={placement}>
         <ErrorBoundary>
-          <Suspense fallback={<Loading />}>
-            {createElement(componentOf(screen), route.params)}
-          </Suspense>
+          <LazyScreen screen={screen} params={route.params} />
         </ErrorBoundary>
       </PlacementContext>
     </View>

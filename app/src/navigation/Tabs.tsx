@@ -1,29 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactElement, use } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useWide } from '../hooks/useWide';
+import { BottomBar } from './BottomBar';
 import { SiteMapContext } from './contexts';
-import { CurvedTabs } from './CurvedTabs';
-import { PlainBar } from './PlainBar';
 import { ScreenFrame } from './ScreenFrame';
-import { TAB_OPTIONS, tabsOf } from './tab-options';
 
 const Tab = createBottomTabNavigator();
 
-// The curved bar grows with the screen, so anything larger than a phone gets a straight one.
-const WIDEST_PHONE = 480;
-
+/** Every menu screen is a tab, whether or not the bar shows it. The first is home. */
 export function Tabs(): ReactElement {
-  const siteMap = use(SiteMapContext);
-  const { width } = useWindowDimensions();
+  const { bar, menu } = use(SiteMapContext);
   const wide = useWide();
-  if (siteMap.punchDisc && width <= WIDEST_PHONE) return <CurvedTabs disc={siteMap.punchDisc} />;
   return (
     <Tab.Navigator
-      {...TAB_OPTIONS}
-      tabBar={({ state }) => !wide && <PlainBar current={state.routeNames[state.index]} />}
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => !wide && <BottomBar current={state.routeNames[state.index]} />}
     >
-      {tabsOf(siteMap).map(({ name, title }) => (
+      {[...new Set([...bar, ...menu])].map(({ name, title }) => (
         <Tab.Screen key={name} name={name} component={ScreenFrame} options={{ title: title() }} />
       ))}
     </Tab.Navigator>

@@ -20,6 +20,7 @@
   font-family: NotoNaskhArabic-Regular;
   src: url('../assets/fonts/NotoNaskhArabic-Regular.ttf');
   font-display: swap;
+  size-adjust: 108%;
   unicode-range: U+0600-06FF, U+0750-077F, U+200C-200D, U+FB50-FDFF, U+FE70-FEFC;
 }
 
@@ -27,6 +28,7 @@
   font-family: NotoNaskhArabic-Medium;
   src: url('../assets/fonts/NotoNaskhArabic-Medium.ttf');
   font-display: swap;
+  size-adjust: 108%;
   unicode-range: U+0600-06FF, U+0750-077F, U+200C-200D, U+FB50-FDFF, U+FE70-FEFC;
 }
 
@@ -34,6 +36,7 @@
   font-family: NotoNaskhArabic-Bold;
   src: url('../assets/fonts/NotoNaskhArabic-Bold.ttf');
   font-display: swap;
+  size-adjust: 108%;
   unicode-range: U+0600-06FF, U+0750-077F, U+200C-200D, U+FB50-FDFF, U+FE70-FEFC;
 }
 

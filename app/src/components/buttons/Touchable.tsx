@@ -35,10 +35,10 @@ export function Touchable({
     ? { boxShadow: `inset 0 0 0 999px ${colors.hover}` }
     : { backgroundColor: colors.hover };
 
-  // react-native-web answers the space bar only on buttons.
+  // react-native-web answers Space only on buttons, and leaves Enter on links to the browser.
   const keys = role !== 'button' && {
     onKeyDown(event: KeyEvent) {
-      if (event.key !== ' ' || disabled) return;
+      if (event.key !== (role === 'link' ? 'Enter' : ' ') || disabled) return;
       event.preventDefault();
       onPress?.();
     },

@@ -76,6 +76,7 @@ export function CodeBoxes({
             autoCapitalize: 'characters',
             autoCorrect: false,
             maxLength: undefined,
+            value,
             onChangeText: change,
             onSubmitEditing: onSubmit,
           }}

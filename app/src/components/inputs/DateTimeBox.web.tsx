@@ -31,7 +31,8 @@ export function DateTimeBox({
     fontSize: INPUT_TEXT_SIZE,
     height: SIZE.control - 2,
     minWidth: 0,
-    padding: `0 ${SPACE.md}px`,
+    paddingBlock: 0,
+    paddingInline: `${SPACE.md}px ${SPACE.xs}px`,
     textAlign: rtl ? 'right' : 'left',
   };
 

@@ -27,6 +27,7 @@ function cellStyle<Item>({ flex = 1, align }: Column<Item>): ViewStyle {
     gap: SPACE.md,
     justifyContent: align === 'end' ? 'flex-end' : 'flex-start',
     padding: 10,
+    paddingEnd: align === 'end' ? SPACE.xl : 10,
   };
 }
 
