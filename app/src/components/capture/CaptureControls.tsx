@@ -1,4 +1,4 @@
-import { RotateCw } from 'lucide-react-native';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';

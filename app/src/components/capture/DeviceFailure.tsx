@@ -1,4 +1,6 @@
-import { CameraOff, MicOff, RotateCw } from 'lucide-react-native';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import { FileText } from 'lucide-react-native';
+import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

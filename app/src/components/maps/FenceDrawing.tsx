@@ -1,5 +1,5 @@
 import { distanceMetres } from '@paband/core/attendance/geofence';
-import { Navigation2 } from 'lucide-react-native';
+import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
@@ -69,6 +69,9 @@ export function FenceDrawing(picture: FencePictureProps): ReactElement {
             {formatDistance(gridM)}
           </Text>
           <Icon icon={Navigation2} color="muted" size={12} />
+          <Text variant="caption" color="muted">
+            {t('map.north')}
+          </Text>
         </Row>
       </Row>
     </View>

@@ -1,4 +1,7 @@
-import { MapPinOff, RotateCw, SatelliteDish, Settings } from 'lucide-react-native';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

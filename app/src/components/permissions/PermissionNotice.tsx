@@ -1,4 +1,9 @@
-import { Camera, Check, MapPin, Mic, RotateCw, Settings } from 'lucide-react-native';
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Mic from 'lucide-react-native/icons/mic';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -8,15 +8,18 @@ export const positioning: Positioning = {
 
   watch: report =>
     restartingWatch(onAnswer => {
+      let hadFix = false;
       const id = navigator.geolocation.watchPosition(
         position => {
+          hadFix = true;
           onAnswer();
           report({ fix: toFix(position) });
         },
         () => {
-          // The page has its permission by now, so it is the device that withholds the position.
           onAnswer();
-          report({ problem: 'switched_off' });
+          // The page has its permission, so it is the device that withholds the position. After a
+          // fix that may be a passing gap, which the next watch will tell.
+          if (!hadFix) report({ problem: 'switched_off' });
         },
         { enableHighAccuracy: true, maximumAge: 0 },
       );
