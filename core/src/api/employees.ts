@@ -1,37 +1,67 @@
 import { object, type InferType } from 'yup';
 import { BIOMETRIC_KINDS, VERIFY_MODES } from '../attendance/vocabulary';
-import { cnic, date, email, flag, mobile, oneOf, text, uuid, whole } from '../input/fields';
+import { cnic, date, email, flag, mobile, month, oneOf, text, uuid, whole } from '../input/fields';
 import { ADMINS, endpoint, PEOPLE, ROLES } from './endpoint';
 import { bool, byId, choice, int, listOf, pageOf, paging, str } from './shapes';
+import { SPREADSHEET_DOWNLOAD, spreadsheetFormat } from './spreadsheets';
 
 const EMPLOYEE_STATUSES = ['active', 'inactive'] as const;
 
-export const employeeInput = object({
-  code: text(40).required(),
-  name: text(120).required(),
-  cnic: cnic.required(),
-  phone: mobile.required(),
+const code = text(40);
+const name = text(120);
+const salary = whole(0, 10_000_000_000, 'salary_range');
+
+const optionalFields = {
   email: email.nullable(),
-  role: oneOf(ROLES).default('employee'),
-  locationId: uuid.required(),
-  scheduleId: uuid.required(),
   managerId: uuid.nullable(),
-  monthlySalaryPaisa: whole(0, 10_000_000_000, 'salary_range').required(),
-  fieldWorker: flag.default(false),
-  verify: oneOf(VERIFY_MODES).default('none'),
   joinedOn: date.nullable(),
   leftOn: date.nullable(),
   trackedFrom: date.nullable(),
+};
+
+export const employeeInput = object({
+  code: code.required(),
+  name: name.required(),
+  cnic: cnic.required(),
+  phone: mobile.required(),
+  role: oneOf(ROLES).default('employee'),
+  locationId: uuid.required(),
+  scheduleId: uuid.required(),
+  monthlySalaryPaisa: salary.required(),
+  fieldWorker: flag.default(false),
+  verify: oneOf(VERIFY_MODES).default('none'),
+  ...optionalFields,
 });
+export type EmployeeInput = InferType<typeof employeeInput>;
+
+const employeeChanges = object({
+  code,
+  name,
+  cnic,
+  phone: mobile,
+  role: oneOf(ROLES),
+  locationId: uuid,
+  scheduleId: uuid,
+  /** Today unless given. */
+  scheduleFrom: date.nullable(),
+  monthlySalaryPaisa: salary,
+  /** The first pay period at the new salary: the current one unless given. */
+  salaryFrom: month.nullable(),
+  fieldWorker: flag,
+  verify: oneOf(VERIFY_MODES),
+  ...optionalFields,
+});
+export type EmployeeChanges = InferType<typeof employeeChanges>;
 
 export const employeeShape = object({
   id: str,
   companyId: str,
   code: str,
   name: str,
-  // A manager gets neither of these two for anyone else.
+  // A manager gets none of these three for anyone else.
   cnic: str.optional(),
   monthlySalaryPaisa: int.optional(),
+  comingSalaries: listOf(object({ fromMonth: str, paisa: int })).optional(),
   phone: str,
   email: str.nullable(),
   role: choice(ROLES),
@@ -59,6 +89,9 @@ export const listEmployees = endpoint({
     search: text(120),
     status: oneOf(EMPLOYEE_STATUSES),
     locationId: uuid,
+    managerId: uuid,
+    /** Only managers and admins. */
+    supervisors: flag,
   }),
   response: pageOf(employeeShape),
 });
@@ -75,9 +108,58 @@ export const getEmployee = endpoint({
 export const createEmployee = endpoint({
   method: 'POST',
   path: '/employees',
-  summary: 'Add an employee and invite them',
+  summary: "Add an employee and invite them. The owner's e-mail links the owner's account instead",
   allow: ADMINS,
   body: employeeInput,
-  response: employeeShape.shape({ inviteCode: str }),
+  response: employeeShape.shape({ inviteCode: str.nullable() }),
   creates: true,
+});
+
+export const updateEmployee = endpoint({
+  method: 'PATCH',
+  path: '/employees/:id',
+  summary: 'Change the fields given. Null clears an optional one',
+  allow: ADMINS,
+  params: byId,
+  body: employeeChanges,
+  response: employeeShape,
+});
+
+export const deactivateEmployee = endpoint({
+  method: 'POST',
+  path: '/employees/:id/deactivate',
+  summary: "End an employee's access now, and their pay after `leftOn` (today unless given)",
+  allow: ADMINS,
+  params: byId,
+  body: object({ leftOn: date.nullable() }),
+  response: employeeShape,
+});
+
+export const reactivateEmployee = endpoint({
+  method: 'POST',
+  path: '/employees/:id/reactivate',
+  summary: 'Undo a deactivation. Once their last pay is finalized, they join anew on `rejoinedOn`',
+  allow: ADMINS,
+  params: byId,
+  body: object({ rejoinedOn: date.nullable() }),
+  response: employeeShape,
+});
+
+export const inviteEmployee = endpoint({
+  method: 'POST',
+  path: '/employees/:id/invite',
+  summary: 'A new invite code in place of the last, which also serves for a forgotten password',
+  allow: ADMINS,
+  params: byId,
+  response: object({ inviteCode: str }),
+  creates: true,
+});
+
+export const inviteWaitingEmployees = endpoint({
+  method: 'POST',
+  path: '/employees/invites',
+  summary: 'Send new invite codes to all who have never signed in, and list them in a spreadsheet',
+  allow: ADMINS,
+  body: object({ format: spreadsheetFormat }),
+  download: SPREADSHEET_DOWNLOAD,
 });

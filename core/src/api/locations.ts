@@ -1,17 +1,21 @@
 import { object, type InferType } from 'yup';
 import { decimal, flag, text, whole } from '../input/fields';
 import { ADMINS, endpoint, SUPERVISORS } from './endpoint';
-import { bool, int, num, pageOf, paging, str } from './shapes';
+import { bool, byId, int, num, pageOf, paging, str } from './shapes';
 
 export const latitude = decimal(-90, 90, 'latitude_range');
 export const longitude = decimal(-180, 180, 'longitude_range');
+
+export const USUAL_RADIUS_M = 150;
+
+export const radius = whole(50, 2000, 'radius_range');
 
 export const locationInput = object({
   name: text(120).required(),
   address: text(300).default(''),
   lat: latitude.required(),
   lng: longitude.required(),
-  radiusM: whole(50, 2000, 'radius_range').default(150),
+  radiusM: radius.default(USUAL_RADIUS_M),
 });
 
 export const locationShape = object({
@@ -43,4 +47,41 @@ export const createLocation = endpoint({
   body: locationInput,
   response: locationShape,
   creates: true,
+});
+
+export const getLocation = endpoint({
+  method: 'GET',
+  path: '/locations/:id',
+  summary: 'One location',
+  allow: SUPERVISORS,
+  params: byId,
+  response: locationShape,
+});
+
+export const updateLocation = endpoint({
+  method: 'PUT',
+  path: '/locations/:id',
+  summary: 'Change a location. Earlier punches keep their distances',
+  allow: ADMINS,
+  params: byId,
+  body: locationInput,
+  response: locationShape,
+});
+
+export const removeLocation = endpoint({
+  method: 'DELETE',
+  path: '/locations/:id',
+  summary: 'Delete a location, or archive it if an employee, kiosk or punch names it',
+  allow: ADMINS,
+  params: byId,
+  response: object({ archived: bool }),
+});
+
+export const restoreLocation = endpoint({
+  method: 'POST',
+  path: '/locations/:id/restore',
+  summary: 'Bring an archived location back',
+  allow: ADMINS,
+  params: byId,
+  response: locationShape,
 });

@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createLocation,
+  getLocation,
+  listLocations,
+  removeLocation,
+  restoreLocation,
+  updateLocation,
+} from '@paband/core/api/locations';
+import { matchKey } from '@paband/core/input/match-key';
+import { pick, sortBy } from 'es-toolkit';
+import { recordAudit, type AuditEvent } from '../audit/record';
+import { lockCompany } from '../company/locks';
+import type { CompanyDb } from '../database/company-db';
+import { mapPage, slicePage } from '../database/paging';
+import { found } from '../http/problem';
+import { route, type Route, type Visit } from '../http/route';
+import { presentLocation } from './present-location';
+import type { LocationRow } from './tables';
+
+function audited(location: LocationRow): AuditEvent['after'] {
+  return pick(presentLocation(location), ['name', 'address', 'lat', 'lng', 'radiusM', 'archived']);
+}
+
+async function readLocation(db: CompanyDb, id: string): Promise<LocationRow> {
+  return found(
+    await db.selectFrom('locations').selectAll().where('id', '=', id).executeTakeFirst(),
+  );
+}
+
+async function isInUse(db: CompanyDb, locationId: string): Promise<boolean> {
+  for (const table of ['employees', 'devices', 'punches'] as const) {
+    const naming = db.selectFrom(table).select('id').where('locationId', '=', locationId);
+    if (await naming.limit(1).executeTakeFirst()) return true;
+  }
+  return false;
+}
+
+function changeLocation(
+  visit: Visit,
+  id: string,
+  changes: Partial<LocationRow>,
+): Promise<LocationRow> {
+  return visit.db.transaction(async tx => {
+    await lockCompany(tx);
+    const before = await readLocation(tx, id);
+    const after = { ...before, ...changes };
+    await tx.update('locations').set(changes).where('id', '=', id).execute();
+    await recordAudit(tx, visit, {
+      action: 'location_changed',
+      subject: after,
+      before: audited(before),
+      after: audited(after),
+    });
+    return after;
+  });
+}
+
+export const locationRoutes: Route[] = [
+  route(listLocations, async ({ db, query }) => {
+    const all = await db.selectFrom('locations').selectAll().execute();
+    const shown = all.filter(location => query.includeArchived || !location.archived);
+    const byName = sortBy(shown, [location => matchKey(location.name), 'id']);
+    return mapPage(slicePage(byName, query), presentLocation);
+  }),
+
+  route(getLocation, async ({ db, params }) => presentLocation(await readLocation(db, params.id))),
+
+  route(createLocation, call =>
+    call.db.transaction(async tx => {
+      await lockCompany(tx);
+      const location: LocationRow = {
+        ...call.body,
+        id: randomUUID(),
+        companyId: tx.companyId,
+        archived: 0,
+      };
+      await tx.insert('locations', location).execute();
+      await recordAudit(tx, call, {
+        action: 'location_added',
+        subject: location,
+        after: call.body,
+      });
+      return presentLocation(location);
+    }),
+  ),
+
+  route(updateLocation, async call =>
+    presentLocation(await changeLocation(call, call.params.id, call.body)),
+  ),
+
+  route(restoreLocation, async call =>
+    presentLocation(await changeLocation(call, call.params.id, { archived: 0 })),
+  ),
+
+  route(removeLocation, call =>
+    call.db.transaction(async tx => {
+      await lockCompany(tx);
+      const { id } = call.params;
+      const location = await readLocation(tx, id);
+      const archived = await isInUse(tx, id);
+      if (archived)
+        await tx.update('locations').set({ archived: 1 }).where('id', '=', id).execute();
+      else await tx.deleteFrom('locations').where('id', '=', id).execute();
+      await recordAudit(tx, call, {
+        action: 'location_removed',
+        subject: location,
+        before: audited(location),
+        after: archived ? audited({ ...location, archived: 1 }) : undefined,
+      });
+      return { archived };
+    }),
+  ),
+];
