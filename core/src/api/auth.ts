@@ -1,8 +1,9 @@
 import { object, type InferType } from 'yup';
-import { accessCode, email, newPassword, password, text, uuid } from '../input/fields';
+import { accessCode, email, newPassword, password, says, text, uuid } from '../input/fields';
+import { parseMobile } from '../input/identifiers';
 import { deviceShape } from './devices';
 import { endpoint, PEOPLE, ROLES } from './endpoint';
-import { choice, str } from './shapes';
+import { bool, choice, str } from './shapes';
 
 export const userShape = object({
   id: str,
@@ -18,6 +19,21 @@ export type User = InferType<typeof userShape>;
 
 const tokens = { accessToken: str, refreshToken: str };
 const signedIn = object({ ...tokens, user: userShape });
+export type SignedIn = InferType<typeof signedIn>;
+
+/** An e-mail address, or a mobile number in its place. */
+const login = text(254).required();
+const codeAndPassword = object({ code: accessCode.required(), password: newPassword });
+
+function isLogin(typed: unknown): boolean {
+  return typeof typed !== 'string' || parseMobile(typed) !== null || email.isValidSync(typed);
+}
+
+/** One of the `companies` in a 409 `choose_company`. */
+export interface CompanyChoice {
+  id: string;
+  name: string;
+}
 
 export const signUp = endpoint({
   method: 'POST',
@@ -37,9 +53,10 @@ export const signUp = endpoint({
 export const signIn = endpoint({
   method: 'POST',
   path: '/auth/signin',
-  summary: 'Sign in with an e-mail address or a mobile number',
+  summary:
+    'Sign in by e-mail or mobile number. A 409 `choose_company` has `companies`: send one as `companyId`',
   allow: 'anyone',
-  body: object({ email: text(254).required(), password, companyId: uuid }),
+  body: object({ email: login, password, companyId: uuid }),
   response: signedIn,
 });
 
@@ -48,7 +65,25 @@ export const acceptInvite = endpoint({
   path: '/auth/invite/accept',
   summary: 'Use an invite code and choose a password',
   allow: 'anyone',
-  body: object({ code: accessCode.required(), password: newPassword }),
+  body: codeAndPassword,
+  response: signedIn,
+});
+
+export const requestReset = endpoint({
+  method: 'POST',
+  path: '/auth/reset/request',
+  summary: 'Ask for a reset code. `canSend` tells of the server, never of the account',
+  allow: 'anyone',
+  body: object({ email: login.test('login', says('login_format'), isLogin) }),
+  response: object({ canSend: bool }),
+});
+
+export const confirmReset = endpoint({
+  method: 'POST',
+  path: '/auth/reset/confirm',
+  summary: 'Use a reset code, choose a password and end every other sign-in',
+  allow: 'anyone',
+  body: codeAndPassword,
   response: signedIn,
 });
 
@@ -70,4 +105,20 @@ export const signOut = endpoint({
   path: '/auth/signout',
   summary: 'End this sign-in',
   allow: [...PEOPLE, 'leaver'],
+});
+
+export const changePassword = endpoint({
+  method: 'POST',
+  path: '/auth/password',
+  summary: 'Change the password and end every other sign-in',
+  allow: PEOPLE,
+  body: object({ currentPassword: password, newPassword }),
+});
+
+export const getMe = endpoint({
+  method: 'GET',
+  path: '/me',
+  summary: 'The person who is signed in',
+  allow: PEOPLE,
+  response: userShape,
 });

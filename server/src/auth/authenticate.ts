@@ -1,4 +1,4 @@
-import { HOUR } from '@paband/core/time/dates';
+import { HOUR, type Instant } from '@paband/core/time/dates';
 import type { Caller, Kiosk, Person } from '../access/caller';
 import type { CompanyDb } from '../database/company-db';
 import { Problem } from '../http/problem';
@@ -7,6 +7,10 @@ import { readAccessToken } from './access-tokens';
 
 /** How long a leaver's phone, or an unpaired kiosk, may still hand in its punches. */
 export const LAST_SYNC_WINDOW = 72 * HOUR;
+
+export function isShutOut(endedAt: Instant | null, now: Instant): boolean {
+  return endedAt !== null && now >= endedAt + LAST_SYNC_WINDOW;
+}
 
 async function personOf(db: CompanyDb, sessionId: string): Promise<Person | undefined> {
   const user = await db
@@ -54,7 +58,7 @@ export async function authenticate(services: Services, authorization = ''): Prom
     const db = services.database.forCompany(session.companyId);
     const caller =
       (await personOf(db, session.sessionId)) ?? (await kioskOf(db, session.sessionId));
-    if (caller && now < (caller.endedAt ?? Infinity) + LAST_SYNC_WINDOW) return caller;
+    if (caller && !isShutOut(caller.endedAt, now)) return caller;
   }
   throw new Problem(401, 'signed_out');
 }

@@ -1,0 +1,56 @@
+import type { CompanyChoice, SignedIn, signIn } from '@paband/core/api/auth';
+import { uniqBy } from 'es-toolkit';
+import { Problem } from '../http/problem';
+import type { Call } from '../http/route';
+import { limitFailures } from './attempts';
+import { isShutOut } from './authenticate';
+import { hashPassword, passwordFits } from './passwords';
+import { admitUser } from './sessions';
+import { accountsWith, parseLogin, type Account } from './users';
+
+async function thoseOpenedBy(password: string, accounts: Account[]): Promise<Account[] | null> {
+  // An unknown login takes as long to refuse as a wrong password.
+  if (accounts.length === 0) await hashPassword(password);
+  const opened: Account[] = [];
+  for (const account of accounts) {
+    if (await passwordFits(account.passwordHash, password)) opened.push(account);
+  }
+  return opened.length > 0 ? opened : null;
+}
+
+function theOnlyOne(accounts: Account[]): Account {
+  const companies: CompanyChoice[] = uniqBy(accounts, account => account.companyId).map(
+    ({ companyId, companyName }) => ({ id: companyId, name: companyName }),
+  );
+  if (companies.length > 1) throw new Problem(409, 'choose_company', { extra: { companies } });
+  const account = accounts.find(({ disabledAt }) => disabledAt === null) ?? accounts[0];
+  if (!account) throw new Problem(401, 'account_closed');
+  return account;
+}
+
+export async function signInWithPassword(call: Call<typeof signIn>): Promise<SignedIn> {
+  const { database } = call.services;
+  const { email, password, companyId } = call.body;
+  const login = parseLogin(email);
+  const attempt = { kind: 'password', account: login.address } as const;
+  const opened = await limitFailures(call, attempt, async () => {
+    const accounts = await accountsWith(database, login);
+    const meant = accounts.filter(account => !companyId || account.companyId === companyId);
+    return thoseOpenedBy(password, meant);
+  });
+  if (!opened) throw new Problem(401, 'wrong_credentials');
+
+  const account = theOnlyOne(opened.filter(({ disabledAt }) => !isShutOut(disabledAt, call.now)));
+  return database.forCompany(account.companyId).transaction(async tx => {
+    // Locks the row, so that a password changed meanwhile cannot leave this session behind.
+    const user = await tx
+      .update('users')
+      .set({ passwordHash: account.passwordHash })
+      .where('id', '=', account.id)
+      .where('passwordHash', '=', account.passwordHash)
+      .returningAll()
+      .executeTakeFirst();
+    if (!user) throw new Problem(401, 'wrong_credentials');
+    return admitUser(tx, call, user);
+  });
+}
