@@ -27,6 +27,9 @@ module.exports = {
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/native-mocks.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/native-mocks.ts',
+    '<rootDir>/test/support/ui-mocks.ts',
+  ],
   testTimeout: 120_000,
 };
