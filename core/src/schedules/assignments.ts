@@ -1,4 +1,4 @@
-import { dayNumber, type LocalDate } from '../time/dates';
+import { addDays, dayNumber, type LocalDate } from '../time/dates';
 import type { Assignment, RotationStep, ShiftSources } from './model';
 
 export interface ScheduleChoice {
@@ -7,16 +7,40 @@ export interface ScheduleChoice {
   resting: boolean;
 }
 
+/**
+ * A one-day swap lies over a range, and a range over a lasting change, whichever was made first.
+ * Lasting changes follow one another by date. Of two equals, the one made later wins.
+ */
 export function assignmentOn(
   assignments: readonly Assignment[],
   date: LocalDate,
 ): Assignment | undefined {
-  let inForce = assignments[0];
+  const first = assignments[0];
+  let lasting: Assignment | undefined;
+  let range: Assignment | undefined;
+  let swap: Assignment | undefined;
   for (const assignment of assignments) {
     const { from, to } = assignment;
-    if (from <= date && (to === null || date <= to)) inForce = assignment;
+    if (assignment === first || date < from || (to !== null && to < date)) continue;
+    if (to === from) swap = assignment;
+    else if (to !== null) range = assignment;
+    else if (!lasting || lasting.from <= from) lasting = assignment;
   }
-  return inForce;
+  return swap ?? range ?? lasting ?? first;
+}
+
+/** What was planned before `added`, and still holds on dates that `added` asks for. */
+export function assignmentsKept(
+  assignments: readonly Assignment[],
+  added: Assignment,
+): Assignment[] {
+  const all = [...assignments, added];
+  // The assignment in force can change only where one starts or has just ended.
+  const turns = all.flatMap(({ from, to }) => (to === null ? [from] : [from, addDays(to, 1)]));
+  const inForce = turns
+    .filter(date => added.from <= date && (added.to === null || date <= added.to))
+    .map(date => assignmentOn(all, date));
+  return assignments.filter(assignment => inForce.includes(assignment));
 }
 
 export function scheduleOn(assignments: readonly Assignment[], date: LocalDate): ScheduleChoice {

@@ -55,7 +55,7 @@ export function breakFitsShift(hours: ShiftHours): boolean {
 }
 
 /** The hours alone, without the other fields of the plan or override that holds them. */
-export function bareHours({ start, end, breakMin, gap }: ShiftHours): ShiftHours {
+export function bareHours({ start, end, breakMin, gap }: ShiftHours): Required<ShiftHours> {
   return { start, end, breakMin, gap: gap ?? null };
 }
 

@@ -33,13 +33,15 @@ export interface Assignment {
   to: LocalDate | null;
   scheduleId: string | null;
   rotation: RotationStep[] | null;
+  /** Made for several employees at once, who all hold it under this id. */
+  shared?: boolean;
 }
 
 /** All that decides which shift an employee has on a date. */
 export interface ShiftSources {
   /** By schedule id, oldest first. The first version covers all earlier dates. */
   schedules: Record<string, ScheduleVersion[]>;
-  /** In the order made: the last one that covers a date wins. The first covers all earlier dates. */
+  /** In the order made. The first covers every date that no other does. */
   assignments: Assignment[];
 }
 

@@ -1,5 +1,6 @@
-import { isWithin, type LocalDate } from '../time/dates';
-import type { WorkCalendar } from './model';
+import { addDays, isWithin, weekdayOf, type DateRange, type LocalDate } from '../time/dates';
+import { bareHours } from './hours';
+import type { ShiftHours, WorkCalendar } from './model';
 import { shiftOn, type Shift } from './shifts';
 
 export const ROSTER_KINDS = ['not_employed', 'off', 'holiday', 'leave', 'shift'] as const;
@@ -40,4 +41,32 @@ export function rosterEntry(calendar: WorkCalendar, date: LocalDate): RosterEntr
   else if (holiday) kind = 'holiday';
   else if (leavePaid !== null) kind = 'leave';
   return { date, kind, shift, holiday, leavePaid };
+}
+
+/** A roster entry as people read it: it has hours only when they are to be worked. */
+export interface RosterDay extends Pick<RosterEntry, 'date' | 'kind' | 'leavePaid'> {
+  scheduleId: string | null;
+  hours: Required<ShiftHours> | null;
+  scheduledMin: number;
+}
+
+export function rosterDay(calendar: WorkCalendar, date: LocalDate): RosterDay {
+  const { kind, shift, leavePaid } = rosterEntry(calendar, date);
+  const due = kind === 'shift';
+  return {
+    date,
+    kind,
+    leavePaid,
+    scheduleId: shift.scheduleId,
+    hours: due ? bareHours(shift.hours) : null,
+    scheduledMin: due ? shift.scheduledMin : 0,
+  };
+}
+
+export function mondayOf(date: LocalDate): LocalDate {
+  return addDays(date, -((weekdayOf(date) + 6) % 7));
+}
+
+export function weekFrom(from: LocalDate): DateRange {
+  return { from, to: addDays(from, 6) };
 }

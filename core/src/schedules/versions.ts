@@ -10,12 +10,17 @@ export function versionOn(
   return inForce;
 }
 
-/** `next` holds from its date on, in place of any later edit. Earlier dates keep their hours. */
+/** `next` holds from its date up to the next edit. All other dates keep their hours. */
 export function withVersion(
   versions: readonly ScheduleVersion[],
   next: ScheduleVersion,
 ): ScheduleVersion[] {
-  const [first] = versions;
-  if (first && first.from >= next.from) return [{ ...first, from: addDays(next.from, -1) }, next];
-  return [...versions.filter(version => version.from < next.from), next];
+  const [first, ...edits] = versions;
+  if (!first) return [next];
+  return [
+    first.from < next.from ? first : { ...first, from: addDays(next.from, -1) },
+    ...edits.filter(edit => edit.from < next.from),
+    next,
+    ...edits.filter(edit => edit.from > next.from),
+  ];
 }

@@ -1,4 +1,4 @@
-import type { RequestStatus } from '@paband/core/attendance/vocabulary';
+import type { LeaveStatus } from '@paband/core/api/leaves';
 import type { ScheduleVersion } from '@paband/core/schedules/model';
 import type { Instant, LocalDate } from '@paband/core/time/dates';
 import type { Bit, Json } from '../database/columns';
@@ -26,7 +26,7 @@ export interface LeaveRow {
   to: LocalDate;
   paid: Bit;
   reason: string | null;
-  status: RequestStatus;
+  status: LeaveStatus;
   reviewerId: string | null;
   reviewNote: string | null;
   createdAt: Instant;

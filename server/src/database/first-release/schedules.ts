@@ -24,8 +24,8 @@ export async function createScheduleTables(schema: SchemaModule): Promise<void> 
     },
     references: { employeeId: 'employees' },
     indexes: [
-      ['employeeId', 'to'],
-      ['status', 'to'],
+      ['employeeId', 'to', 'id'],
+      ['status', 'to', 'id'],
     ],
   });
 }

@@ -1,0 +1,36 @@
+import { assignmentOn, scheduleIdsUsed } from '@paband/core/schedules/assignments';
+import type { LocalDate } from '@paband/core/time/dates';
+import { countBy } from 'es-toolkit';
+import { fromJson } from '../database/columns';
+import type { CompanyDb } from '../database/company-db';
+import type { EmployeeRow } from '../people/tables';
+import { REJUDGE_COLUMNS } from '../punches/ledger';
+
+export const HOLDER_COLUMNS = [...REJUDGE_COLUMNS, 'name'] as const;
+export type Holder = Pick<EmployeeRow, (typeof HOLDER_COLUMNS)[number]>;
+
+/** Everyone, leavers too, who has a schedule or an assignment of this id on any date. */
+export function holdersOf(db: CompanyDb, id: string): Promise<Holder[]> {
+  return db
+    .selectFrom('employees')
+    .select(HOLDER_COLUMNS)
+    .where(eb => eb(eb.cast<string>('assignments', 'text'), 'like', `%"${id}"%`))
+    .execute();
+}
+
+/** By schedule id. A rotation counts toward each of its schedules. */
+export async function headcountsOn(
+  db: CompanyDb,
+  date: LocalDate,
+): Promise<Record<string, number>> {
+  const employees = await db
+    .selectFrom('employees')
+    .select('assignments')
+    .where('deactivatedAt', 'is', null)
+    .execute();
+  const held = employees.flatMap(employee => {
+    const assignment = assignmentOn(fromJson(employee.assignments), date);
+    return assignment ? scheduleIdsUsed([assignment]) : [];
+  });
+  return countBy(held, id => id);
+}
