@@ -34,6 +34,7 @@ export function createWorkerPool<Task, Result>(options: PoolOptions): WorkerPool
   const queue = new PQueue({ concurrency: options.workers });
   const workers = new Set<Worker>();
   const idle: Worker[] = [];
+  const crashes = new WeakMap<Worker, Error>();
   let closed = false;
 
   async function startWorker(): Promise<Worker> {
@@ -48,8 +49,11 @@ export function createWorkerPool<Task, Result>(options: PoolOptions): WorkerPool
       atomics: 'disabled',
       recordTiming: false,
     });
-    // A crash between tasks fails no task, but must not take the server down.
-    worker.on('error', () => void retire(worker));
+    // This is how Piscina reports a thread that crashes while starting or between tasks.
+    worker.on('error', (error: Error) => {
+      crashes.set(worker, error);
+      void retire(worker);
+    });
     workers.add(worker);
     return worker;
   }
@@ -66,6 +70,8 @@ export function createWorkerPool<Task, Result>(options: PoolOptions): WorkerPool
       const reply = await worker.run(task, { signal: AbortSignal.timeout(options.timeoutMs) });
       reusable = workers.has(worker) && worker.completed < tasksPerWorker;
       return reply;
+    } catch (error) {
+      throw crashes.get(worker) ?? error;
     } finally {
       if (reusable) idle.push(worker);
       else await retire(worker);

@@ -34,8 +34,7 @@ async function declaredPixels(photo: Uint8Array): Promise<number> {
 /** The photo upright and at working size, or null unless it is a whole JPEG, PNG or WebP. */
 export async function decodePhoto(photo: Uint8Array): Promise<Picture | null> {
   try {
-    // Some phone cameras write JPEGs that draw warnings, yet decode in full.
-    const { data, info } = await sharp(photo, { failOn: 'error', limitInputPixels: MAX_PIXELS })
+    const { data, info } = await sharp(photo, { limitInputPixels: MAX_PIXELS })
       .autoOrient()
       .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
       .flatten()

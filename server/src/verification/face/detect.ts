@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit';
-import { centroid, middleOf, pointIn, type Box, type View } from './geometry';
+import { centroid, middleOf, offset, pointIn, type Box, type Point, type View } from './geometry';
 import type { Network } from './networks';
 import { centreOn, crop, type Picture } from './sampling';
 
@@ -11,13 +11,21 @@ interface Candidate extends Box {
   confidence: number;
 }
 
-/** The largest face, which is that of the person at the camera. Bystanders are ignored. */
+/** The face of the person at the camera. Bystanders are ignored. */
 export async function detectFace(network: Network, picture: Picture): Promise<Box | null> {
   const scale = Math.max(picture.width / INPUT.width, picture.height / INPUT.height);
   const view = { ...INPUT, centre: middleOf(picture), scale, angle: 0 };
   const input = centreOn(127, crop(picture, view));
   const [scores, corners] = await network(input, [3, INPUT.height, INPUT.width]);
-  return maxBy(distinctFaces(candidates(scores!, corners!, view)), area) ?? null;
+  const faces = distinctFaces(candidates(scores!, corners!, view));
+  return maxBy(faces, face => prominence(face, view.centre)) ?? null;
+}
+
+// People put their face in the camera's oval, so someone leaning in at the edge must not win by
+// being a little larger.
+function prominence(face: Box, middle: Point): number {
+  const { x, y } = offset(middle, face.centre);
+  return area(face) - 2 * (x * x + y * y);
 }
 
 function candidates(scores: Float32Array, corners: Float32Array, view: View): Candidate[] {

@@ -13,9 +13,9 @@ export interface Quality {
 }
 
 /** A photo below these would make a poor template, so enrollment asks for another. */
-export const USABLE: Quality = { light: 60, sharpness: 0.02, faceHeight: 40 };
+export const USABLE: Quality = { light: 50, sharpness: 0.045, faceHeight: 56 };
 /** A photo below these often matches. When it does not, they are the likeliest reason. */
-export const GOOD: Quality = { light: 80, sharpness: 0.03, faceHeight: 80 };
+export const GOOD: Quality = { light: 80, sharpness: 0.065, faceHeight: 80 };
 
 // Brows to lips in the aligned crop, which leaves out hair and background.
 const REGION = { left: 28, right: 84, top: 40, bottom: 100 };
