@@ -14,6 +14,8 @@ const enrollmentShape = object({
   samples: int,
   enrolledAt: str,
   consentAt: str,
+  /** The name of the admin who recorded the consent. */
+  consentTakenBy: str.nullable().optional(),
   status: choice(['pending', 'enrolled', 'failed']),
   /** Colleagues whose face this one matches. Only admins are told. */
   possibleDoubles: listOf(object({ employeeId: str, name: str })),

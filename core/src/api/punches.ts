@@ -48,11 +48,21 @@ export type Punch = InferType<typeof punchShape>;
 export const listPunches = endpoint({
   method: 'GET',
   path: '/punches',
-  summary: 'The punches of a range of work days in time order, rejected ones included',
+  summary: 'The punches of a range of work days, by day and time, rejected ones included',
   allow: PEOPLE,
   query: object({ ...paging, ...dateRange, employeeId: uuid }),
   response: pageOf(punchShape),
 });
+
+const punchDetailShape = punchShape.shape({
+  location: locationShape,
+  deviceName: str.nullable(),
+  enteredByName: str.nullable(),
+  reviewerName: str.nullable(),
+  reviewedAt: str.nullable(),
+  hasEnrollmentPhoto: bool,
+});
+export type PunchDetail = InferType<typeof punchDetailShape>;
 
 export const getPunch = endpoint({
   method: 'GET',
@@ -60,14 +70,7 @@ export const getPunch = endpoint({
   summary: 'One punch, with all that a reviewer needs',
   allow: PEOPLE,
   params: byId,
-  response: punchShape.shape({
-    location: locationShape,
-    deviceName: str.nullable(),
-    enteredByName: str.nullable(),
-    reviewerName: str.nullable(),
-    reviewedAt: str.nullable(),
-    hasEnrollmentPhoto: bool,
-  }),
+  response: punchDetailShape,
 });
 
 export const getPunchPhoto = endpoint({

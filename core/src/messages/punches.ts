@@ -27,7 +27,10 @@ export const punchMessages = {
     ur: 'براؤزر سے حاضری بند ہے',
   },
   period_locked: { en: 'period locked', ur: 'تنخواہ کی مدت بند ہو چکی ہے' },
-  invalid: { en: 'the punch could not be read', ur: 'حاضری پڑھی نہیں جا سکی' },
+  invalid: {
+    en: 'unreadable, or made after access ended',
+    ur: 'پڑھی نہیں جا سکی، یا اجازت ختم ہونے کے بعد لگائی گئی',
+  },
   voided: { en: 'voided by a manager', ur: 'مینیجر نے منسوخ کر دی' },
 
   unreadable: { en: 'that could not be read', ur: 'یہ پڑھا نہیں جا سکا' },

@@ -5,6 +5,7 @@ import type { CompanyDb } from '../database/company-db';
 import { found } from '../http/problem';
 import type { Download } from '../http/route';
 import type { MediaStore } from '../media/media-store';
+import type { Services } from '../services';
 import type { KeptSample } from './matcher';
 
 const FILES_AT_ONCE = 8;
@@ -86,8 +87,8 @@ export async function discardSamples(
   await tx.update('samples').set({ purpose: 'discarded' }).where(by, 'in', values).execute();
 }
 
-/** A row goes only after its file, so a crash in between leaves no file that nothing names. */
-export async function sweepDiscarded(media: MediaStore, db: CompanyDb): Promise<void> {
+// A row goes only after its file, so a crash in between leaves no file that nothing names.
+async function removeDiscarded(media: MediaStore, db: CompanyDb): Promise<void> {
   const rows = await db
     .selectFrom('samples')
     .select('ref')
@@ -98,7 +99,14 @@ export async function sweepDiscarded(media: MediaStore, db: CompanyDb): Promise<
   const refs = rows.map(({ ref }) => ref);
   await forEachFile(refs, ref => media.remove(ref));
   await db.deleteFrom('samples').where('ref', 'in', refs).execute();
-  if (rows.length === ROWS_PER_SWEEP) await sweepDiscarded(media, db);
+  if (rows.length === ROWS_PER_SWEEP) await removeDiscarded(media, db);
+}
+
+/** Never fails the change that it follows: the retention job sweeps up whatever is left. */
+export async function sweepDiscarded({ media, log }: Services, db: CompanyDb): Promise<void> {
+  await removeDiscarded(media, db).catch((err: unknown) => {
+    log.warn({ err }, 'Discarded photos or recordings could not be removed yet');
+  });
 }
 
 export async function photoDownload(media: MediaStore, ref?: string | null): Promise<Download> {
