@@ -6,6 +6,7 @@ const CEPSTRA = 19;
 /** Each frame holds the cepstra, then their rates of change. */
 export const FEATURE_SIZE = 2 * CEPSTRA;
 
+const PHRASE_FRAMES = 400;
 const SPEECH_ABOVE_QUIET_DB = 4;
 const SPEECH_BELOW_LOUD_DB = -25;
 const FLOOR_BELOW_LOUD_DB = -20;
@@ -21,9 +22,7 @@ const COSINE_BASIS = range(1, CEPSTRA + 1).map(order =>
 export function speechFeatures(audio: Float32Array): Float32Array[] {
   const frames = melFrames(audio);
   const energies = frames.map(bands => bands.reduce((total, band) => total + band));
-  const sorted = Float64Array.from(energies).sort();
-  const quiet = sorted[Math.floor(sorted.length * 0.1)] ?? 0;
-  const loud = sorted[Math.floor(sorted.length * 0.95)] ?? 0;
+  const { quiet, loud } = levelsOf(energies);
   const speechFrom = Math.max(
     quiet * powerRatio(SPEECH_ABOVE_QUIET_DB),
     loud * powerRatio(SPEECH_BELOW_LOUD_DB),
@@ -42,6 +41,17 @@ export function speechFeatures(audio: Float32Array): Float32Array[] {
 
 export function powerRatio(decibels: number): number {
   return 10 ** (decibels / 10);
+}
+
+/** The level of the room, and of the speech in it, however long the recorder was left running. */
+function levelsOf(energies: number[]): { quiet: number; loud: number } {
+  // A microphone that is still waking gives zeros, which are not the sound of the room.
+  const rising = Float64Array.from(energies.filter(energy => energy > 0)).sort();
+  const phrase = rising.subarray(-PHRASE_FRAMES);
+  return {
+    quiet: rising[Math.floor(rising.length * 0.1)] ?? 0,
+    loud: phrase[Math.floor(phrase.length * 0.95)] ?? 0,
+  };
 }
 
 function withDeltas(cepstra: number[][]): number[][] {
