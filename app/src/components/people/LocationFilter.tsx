@@ -1,0 +1,28 @@
+import { listLocations } from '@paband/core/api/locations';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { Select } from '../inputs/Select';
+
+interface Props {
+  value: string | undefined;
+  onChange: (locationId: string | undefined) => void;
+}
+
+/** Shows itself only where there is more than one location to tell apart. */
+export function LocationFilter({ value, onChange }: Props): ReactElement | null {
+  const { t } = useTranslation(['people', 'common']);
+  const locations =
+    useApiQuery(listLocations, { query: { includeArchived: true } }).data?.items ?? [];
+  if (locations.length < 2) return null;
+  return (
+    <Select
+      hideLabel
+      label={t('common:term.location')}
+      emptyLabel={t('picker.allLocations')}
+      options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+      value={value}
+      onChange={locationId => onChange(locationId ?? undefined)}
+    />
+  );
+}
