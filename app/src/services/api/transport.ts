@@ -14,6 +14,8 @@ export interface Exchange {
   body?: unknown;
   form?: readonly FormPart[];
   timeoutMs?: number;
+  /** To try an address before it is saved. */
+  serverUrl?: string;
 }
 
 const http = axios.create({ validateStatus: null, transitional: { clarifyTimeoutError: true } });
@@ -49,13 +51,13 @@ function answerIn(endpoint: Endpoint, response: AxiosResponse<unknown>): unknown
 /** One request. Only an answer that is plainly our server's counts: a Wi-Fi login page is not. */
 export async function exchange(
   endpoint: Endpoint,
-  { params, query, body, form, timeoutMs = DEFAULT_TIMEOUT }: Exchange,
+  { params, query, body, form, serverUrl, timeoutMs = DEFAULT_TIMEOUT }: Exchange,
   accessToken?: string,
 ): Promise<unknown> {
   const send = (data: unknown, asBytes = false): Promise<AxiosResponse<unknown>> =>
     http
       .request({
-        baseURL: useSession.getState().serverUrl,
+        baseURL: serverUrl ?? useSession.getState().serverUrl,
         method: endpoint.method,
         url: pathWith(endpoint.path, params),
         params: query,
