@@ -69,4 +69,86 @@ export const peopleMessages = {
     en: 'Reactivate this employee before inviting them.',
     ur: 'دعوت دینے سے پہلے اس ملازم کو دوبارہ فعال کریں۔',
   },
+
+  sheet_unreadable: {
+    en: 'This file could not be read. In Excel, save it as an Excel Workbook (.xlsx) or as CSV UTF-8.',
+    ur: 'یہ فائل پڑھی نہیں جا سکی۔ ایکسل میں اسے xlsx یا CSV UTF-8 کے طور پر محفوظ کریں۔',
+  },
+  sheet_old_or_locked: {
+    en: 'This is an old .xls file, or has a password. Save it as .xlsx without a password.',
+    ur: 'یہ پرانی xls فائل ہے یا اس پر پاس ورڈ لگا ہے۔ اسے بغیر پاس ورڈ xlsx میں محفوظ کریں۔',
+  },
+  sheet_open_quote: {
+    en: 'A quotation mark in row {{row}} is never closed. Remove it or add its pair.',
+    ur: 'سطر {{row}} میں واوین کھلے رہ گئے ہیں۔ انہیں ہٹائیں یا بند کریں۔',
+  },
+  sheet_too_many_rows: {
+    en: 'The file has more than {{limit}} rows. Split it into smaller files.',
+    ur: 'فائل میں {{limit}} سے زیادہ سطریں ہیں۔ اسے چھوٹی فائلوں میں بانٹیں۔',
+  },
+  sheet_too_large: {
+    en: 'This file holds too many cells, counting empty ones. Copy only the list into a new file.',
+    ur: 'اس فائل میں خالی خانوں سمیت بہت زیادہ خانے ہیں۔ صرف فہرست نئی فائل میں کاپی کریں۔',
+  },
+  sheet_no_header: {
+    en: 'No row of column names was found. Put these above the list: {{columns}}.',
+    ur: 'کالموں کے ناموں والی سطر نہیں ملی۔ فہرست کے اوپر یہ نام لکھیں: {{columns}}',
+  },
+  sheet_several_lists: {
+    en: 'More than one tab holds a list ({{tabs}}). Put everyone on one tab, or save each tab as its own file.',
+    ur: 'ایک سے زیادہ شیٹس میں فہرست ہے ({{tabs}})۔ سب کو ایک شیٹ میں رکھیں، یا ہر شیٹ کی الگ فائل بنائیں۔',
+  },
+  sheet_no_rows: {
+    en: 'There is nobody below the column names.',
+    ur: 'کالموں کے ناموں کے نیچے کوئی اندراج نہیں۔',
+  },
+  column_missing: {
+    en: 'The file has no "{{column}}" column. Add it.',
+    ur: 'فائل میں {{column}} کا کالم نہیں۔ اسے شامل کریں۔',
+  },
+  column_repeated: {
+    en: 'Two columns both mean "{{column}}". Remove or rename one.',
+    ur: 'دو کالموں کا مطلب {{column}} بنتا ہے۔ ایک ہٹائیں یا اس کا نام بدلیں۔',
+  },
+  row_too_wide: {
+    en: 'This row has more cells than there are columns. Put quotation marks around any value that holds a comma.',
+    ur: 'اس سطر میں کالموں سے زیادہ خانے ہیں۔ جس اندراج میں کوما ہو اسے واوین میں لکھیں۔',
+  },
+  cell_repeated: {
+    en: 'Row {{row}} has the same {{column}}. Each person needs their own.',
+    ur: 'یہی اندراج سطر {{row}} میں بھی ہے۔ ہر شخص کا الگ ہونا چاہیے۔',
+  },
+  cell_rounded_by_excel: {
+    en: 'Excel turned this into a rounded number ({{value}}, scientific notation), so its last digits are lost. Format the column as Text and type it again.',
+    ur: 'ایکسل نے اسے عدد سمجھ کر مختصر کر دیا ({{value}}) اور آخری ہندسے ضائع ہو گئے۔ کالم کا فارمیٹ Text کر کے دوبارہ لکھیں۔',
+  },
+  cell_letters_lost: {
+    en: 'The letters were lost when the file was saved. Save the original as .xlsx or as CSV UTF-8.',
+    ur: 'فائل محفوظ کرتے وقت حروف بگڑ گئے۔ اصل فائل کو xlsx یا CSV UTF-8 میں محفوظ کریں۔',
+  },
+  cell_formula_failed: {
+    en: 'A formula here gave {{value}}. Type the value itself.',
+    ur: 'یہاں فارمولے کا جواب {{value}} آیا ہے۔ اصل اندراج خود لکھیں۔',
+  },
+  cell_not_one_of: {
+    en: '"{{value}}" is not a known {{column}}. Write one of: {{choices}}.',
+    ur: '{{value}} پہچانا نہیں گیا۔ ان میں سے ایک لکھیں: {{choices}}',
+  },
+  cell_nothing_to_name: {
+    en: 'The company has no {{column}} yet. Add "{{value}}" first.',
+    ur: 'یہ ابھی ادارے میں موجود نہیں۔ پہلے {{value}} شامل کریں۔',
+  },
+  cell_names_several: {
+    en: 'More than one {{column}} is called "{{value}}". Rename one of them in Paband.',
+    ur: '{{value}} ایک سے زیادہ کا نام ہے۔ پابند میں ان میں سے ایک کا نام بدلیں۔',
+  },
+  cell_not_yes_or_no: { en: 'Write yes or no.', ur: 'ہاں یا نہیں لکھیں۔' },
+  cell_not_rupees: {
+    en: '"{{value}}" is not a clear amount. Write the rupees in full, such as 45000 or 45,000.50.',
+    ur: '{{value}} سے رقم واضح نہیں۔ پورے روپے لکھیں، مثلاً 45000۔',
+  },
+  cell_date_ambiguous: {
+    en: '"{{value}}" could have the day or the month first. Write {{dayFirst}} or {{monthFirst}} (year, month, day).',
+    ur: '{{value}} میں واضح نہیں کہ پہلے دن ہے یا مہینہ۔ {{dayFirst}} یا {{monthFirst}} لکھیں (سال، مہینہ، دن)۔',
+  },
 } satisfies Record<string, Translation>;

@@ -29,7 +29,7 @@ async function checkManager(tx: CompanyDb, managerId: string, selfId?: string): 
   }
 }
 
-function checkPlacement({ locations, schedules }: Workplace, fields: EmployeeChanges): void {
+export function checkPlacement({ locations, schedules }: Workplace, fields: EmployeeChanges): void {
   if (fields.locationId) {
     const location = locations.get(fields.locationId);
     if (!location) throw invalidField('locationId', 'not_a_choice');

@@ -3,9 +3,9 @@ import { addDays, type DateRange, type LocalDate } from '@paband/core/time/dates
 import { invalidField, Problem } from '../http/problem';
 import type { EmployeeRow } from './tables';
 
-const DATE_FIELDS = ['joinedOn', 'leftOn', 'trackedFrom'] as const;
+export const DATE_FIELDS = ['joinedOn', 'leftOn', 'trackedFrom'] as const;
 type DateField = (typeof DATE_FIELDS)[number];
-type EmploymentDates = Pick<EmployeeRow, DateField>;
+export type EmploymentDates = Pick<EmployeeRow, DateField>;
 
 const WHEN_EMPTY: Record<DateField, LocalDate> = {
   joinedOn: '1900-01-01',

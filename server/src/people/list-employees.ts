@@ -17,7 +17,7 @@ function contains(column: string, part: string): Expression<SqlBool> {
   return sql`${sql.ref(column)} like ${`%${part.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 }
 
-function matches(search: string): Expression<SqlBool> {
+export function matchesSearch(search: string): Expression<SqlBool> {
   const key = matchKey(search);
   const everyWord = key.split(' ').map(word => contains('employees.nameKey', word));
   const ways = [sql`(${sql.join(everyWord, sql` and `)})`, contains('employees.codeKey', key)];
@@ -31,7 +31,7 @@ function matches(search: string): Expression<SqlBool> {
 function filtered({ db, caller, query }: ListCall): EmployeeQuery {
   const { search, status, locationId, managerId, supervisors } = query;
   let list = selectEmployees(db).where(withinReach(caller, 'employees.id', 'attendance'));
-  if (search) list = list.where(matches(search));
+  if (search) list = list.where(matchesSearch(search));
   if (status) list = list.where('deactivatedAt', status === 'active' ? 'is' : 'is not', null);
   if (locationId) list = list.where('locationId', '=', locationId);
   if (managerId) list = list.where('managerId', '=', managerId);

@@ -1,4 +1,5 @@
 import { SPREADSHEET_TYPES, type SpreadsheetFormat } from '@paband/core/api/spreadsheets';
+import { spacedCnic, spacedMobile } from '@paband/core/input/spacing';
 import { PAISA_PER_RUPEE } from '@paband/core/payroll/money';
 import type { Cell } from 'write-excel-file/node';
 import type { Download } from '../http/route';
@@ -28,8 +29,8 @@ const USUAL_WIDTH = 16;
 // With their dashes, Excel takes neither a CNIC nor a mobile number for a number.
 function shown(kind: Kind, value: Value): Value {
   if (typeof value === 'number') return kind === 'money' ? value / PAISA_PER_RUPEE : value;
-  if (kind === 'cnic') return value && value.replace(/^(\d{5})(\d{7})(\d)$/, '$1-$2-$3');
-  if (kind === 'mobile') return value && value.replace(/^(\d{4})(\d{7})$/, '$1-$2');
+  if (kind === 'cnic') return value && spacedCnic(value);
+  if (kind === 'mobile') return value && spacedMobile(value);
   return value;
 }
 
@@ -69,8 +70,6 @@ async function toCsv<Row>({ columns, rows }: Sheet<Row>): Promise<Buffer> {
     escape_formulas: true,
     // Where Excel splits at one of these, the rest of a name would start a cell of its own.
     quoted_match: /[;\t\r\n]/,
-    // A negative amount is no formula.
-    cast: { number: value => ({ value: String(value), escape_formulas: false }) },
   });
   return Buffer.from(text);
 }
