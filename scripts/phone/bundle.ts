@@ -17,6 +17,14 @@ const HERMES_COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+export function readBundle(file: string): Bundle {
+  const map = JSON.parse(readFileSync(`${file}.map`, 'utf8')) as SourceMapPayload;
+  const sources = map.sources.map(source =>
+    path.relative(workspace, source).replaceAll(path.sep, '/'),
+  );
+  return { code: readFileSync(file, 'utf8'), map: { ...map, sources } };
+}
+
 /** Bundles and compiles the app with the options that a release build uses. */
 export function buildRelease(platform: Platform): Bundle & { bytecodeBytes: number } {
   const folder = path.join(outputFolder, platform);
@@ -32,15 +40,10 @@ export function buildRelease(platform: Platform): Bundle & { bytecodeBytes: numb
     '--max-workers=1',
     `--bundle-output=${file}`,
     `--sourcemap-output=${file}.map`,
-    `--sourcemap-sources-root=${workspace}`,
     `--assets-dest=${folder}`,
   );
   const hermesc = packageFile('hermes-compiler', `hermesc/${HERMES_COMPILERS[process.platform]}`);
   run(hermesc, ['-O', '-w', '-emit-binary', '-output-source-map', '-out', `${file}.hbc`, file]);
 
-  return {
-    code: readFileSync(file, 'utf8'),
-    map: JSON.parse(readFileSync(`${file}.map`, 'utf8')) as SourceMapPayload,
-    bytecodeBytes: statSync(`${file}.hbc`).size,
-  };
+  return { ...readBundle(file), bytecodeBytes: statSync(`${file}.hbc`).size };
 }

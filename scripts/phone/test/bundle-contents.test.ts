@@ -1,7 +1,11 @@
+import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { unlisted } from '../allow-list';
 import { allowedHosts } from '../allowed-hosts';
+import { readBundle } from '../bundle';
 import { developmentFiles, hostsIn } from '../bundle-contents';
+import { workspace } from '../folders';
+import { folder } from './folder';
 
 /** A bundle with one line for each source file. */
 function complaints(files: Record<string, string>) {
@@ -53,6 +57,13 @@ describe('hosts in a bundle', () => {
 });
 
 describe('files in a bundle', () => {
+  function check(files: string[]) {
+    // Metro writes absolute paths.
+    const sources = files.map(file => path.join(workspace, file));
+    const output = folder({ bundle: '', 'bundle.map': JSON.stringify({ sources }) });
+    return developmentFiles(readBundle(path.join(output, 'bundle')).map.sources);
+  }
+
   it.each([
     'dev/logins.ts',
     'e2e/people.json',
@@ -61,7 +72,7 @@ describe('files in a bundle', () => {
     'app/src/services/__mocks__/queue.ts',
     'app/src/clock.test.tsx',
   ])('refuses %s', file => {
-    expect(developmentFiles([file])).toEqual([`${file} must not be in a release`]);
+    expect(check([file])).toEqual([`${file} must not be in a release`]);
   });
 
   it('accepts the app, core and libraries', () => {
@@ -70,6 +81,6 @@ describe('files in a bundle', () => {
       'core/src/a.ts',
       'node_modules/a/test/b.js',
     ];
-    expect(developmentFiles(files)).toEqual([]);
+    expect(check(files)).toEqual([]);
   });
 });

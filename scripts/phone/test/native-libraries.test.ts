@@ -1,7 +1,4 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { unlisted } from '../allow-list';
 import { allowedDependencies } from '../allowed-dependencies';
 import { allowedPermissions } from '../allowed-permissions';
@@ -9,18 +6,9 @@ import { linkingProblems } from '../autolinking';
 import { missingMethods } from '../codegen';
 import { nativeDependencies } from '../native-dependencies';
 import { androidPermissions } from '../permissions';
+import { folder } from './folder';
 
 const CAMERA = 'react-native-vision-camera';
-
-function folder(files: Record<string, string> = {}) {
-  const root = mkdtempSync(path.join(tmpdir(), 'paband-phone-'));
-  onTestFinished(() => rmSync(root, { recursive: true }));
-  for (const [name, text] of Object.entries(files)) {
-    mkdirSync(path.dirname(path.join(root, name)), { recursive: true });
-    writeFileSync(path.join(root, name), text);
-  }
-  return root;
-}
 
 function library(files: Record<string, string>, name = CAMERA) {
   return { name, root: folder(files), platforms: { android: {}, ios: {} } };
