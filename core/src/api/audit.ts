@@ -1,3 +1,8 @@
+import { mixed, object, type InferType } from 'yup';
+import { oneOf } from '../input/fields';
+import { ADMINS, endpoint } from './endpoint';
+import { choice, listOf, pageOf, paging, str } from './shapes';
+
 export const AUDIT_ACTIONS = [
   'company_changed',
   'company_exported',
@@ -23,6 +28,7 @@ export const AUDIT_ACTIONS = [
   'assignment_removed',
   'holiday_added',
   'holiday_removed',
+  'leave_requested',
   'leave_approved',
   'leave_rejected',
   'leave_removed',
@@ -47,3 +53,26 @@ export interface AuditChange {
   before: AuditValue;
   after: AuditValue;
 }
+
+const auditValue = mixed<NonNullable<AuditValue>>().defined().nullable();
+
+const auditEntryShape = object({
+  id: str,
+  at: str,
+  actorId: str.nullable(),
+  actorName: str,
+  action: choice(AUDIT_ACTIONS),
+  subjectId: str.nullable(),
+  subjectName: str,
+  changes: listOf(object({ field: str, before: auditValue, after: auditValue })),
+});
+export type AuditEntry = InferType<typeof auditEntryShape>;
+
+export const listAuditEntries = endpoint({
+  method: 'GET',
+  path: '/audit',
+  summary: 'Who changed what, newest first. No call changes or removes an entry',
+  allow: ADMINS,
+  query: object({ ...paging, action: oneOf(AUDIT_ACTIONS) }),
+  response: pageOf(auditEntryShape),
+});

@@ -10,6 +10,10 @@ export const accountMessages = {
     en: 'Enter an address such as paband.example.com.',
     ur: 'پتہ لکھیں، مثلاً paband.example.com',
   },
+  no_server_there: {
+    en: 'No Paband server answered there. Check the address, its HTTPS and your signal.',
+    ur: 'اس پتے پر پابند کا سرور نہیں ملا۔ پتہ، اس کا HTTPS اور اپنا سگنل دیکھ لیں۔',
+  },
   already_signed_up: {
     en: 'This e-mail address already has a company. Sign in, or use another address.',
     ur: 'اس ای میل پر کمپنی پہلے سے بنی ہوئی ہے۔ سائن اِن کریں یا کوئی اور ای میل لکھیں۔',

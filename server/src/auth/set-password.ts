@@ -1,9 +1,9 @@
-import type { acceptInvite, changePassword, SignedIn } from '@paband/core/api/auth';
+import type { changePassword, SignedIn } from '@paband/core/api/auth';
 import { recordAudit } from '../audit/record';
 import { lockEmployee } from '../company/locks';
 import type { CompanyDb } from '../database/company-db';
 import { invalidField, Problem } from '../http/problem';
-import type { Call, Visit } from '../http/route';
+import type { Arrival, Call, Visit } from '../http/route';
 import { startTrackingIfAble } from '../people/tracking';
 import { limitFailures } from './attempts';
 import { findCode, spendCode } from './codes';
@@ -26,7 +26,9 @@ async function endOtherAccess(tx: CompanyDb, userId: string, keptSessionId = '')
 }
 
 /** People cannot tell an invite code from a reset code, so either works in both places. */
-export async function setPasswordByCode(call: Call<typeof acceptInvite>): Promise<SignedIn> {
+export async function setPasswordByCode(
+  call: Arrival & { body: { code: string; password: string } },
+): Promise<SignedIn> {
   const { services, body, now } = call;
   const code = await findCode(call, ['invite', 'reset'], body.code);
   if (!code) throw codeRefusal();
