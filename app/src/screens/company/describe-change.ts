@@ -1,0 +1,39 @@
+import type { AuditChange, AuditValue } from '@paband/core/api/audit';
+import { instant, isRealDate } from '@paband/core/input/fields';
+import { formatDate, formatDateTimeAt, formatMoney } from '../../i18n/format';
+import { i18n } from '../../i18n/i18n';
+
+/** The fields whose values are our own terms, each with where their words are. */
+const VOCABULARIES: Record<string, string> = {
+  role: 'common:role',
+  verify: 'common:verifyMode',
+  kind: 'common:verifyMode',
+  type: 'common:punchType',
+  requestedType: 'common:punchType',
+  basisDays: 'company:audit.value',
+  latePolicy: 'company:audit.value',
+};
+
+// A newer server may log terms that this app has no words for yet.
+function wordsFor(group: string, term: string): string {
+  return i18n.t(`${group}.${term}`, { defaultValue: term });
+}
+
+function describeValue(field: string, value: AuditValue): string {
+  if (value === null || value === '') return i18n.t('company:audit.value.empty');
+  if (typeof value === 'boolean') return i18n.t(value ? 'yes' : 'no');
+  if (typeof value === 'number') return /paisa$/i.test(field) ? formatMoney(value) : String(value);
+  const vocabulary = VOCABULARIES[field];
+  if (vocabulary) return wordsFor(vocabulary, value);
+  if (isRealDate(value)) return formatDate(value);
+  return instant.isValidSync(value) ? formatDateTimeAt(value) : value;
+}
+
+export function describeChange({ field, before, after }: AuditChange): string {
+  const shape = before === null ? 'set' : after === null ? 'cleared' : 'changed';
+  return i18n.t(`company:audit.change.${shape}`, {
+    field: wordsFor('company:audit.field', field),
+    before: describeValue(field, before),
+    after: describeValue(field, after),
+  });
+}
