@@ -1,5 +1,5 @@
 import { array, object, type InferType } from 'yup';
-import { date, says, uuid, uuids, whole } from '../input/fields';
+import { date, flag, says, uuid, uuids, whole } from '../input/fields';
 import { ADMINS, endpoint, PEOPLE } from './endpoint';
 import { bool, byId, int, listOf, pageOf, paging, rangeEnd, str } from './shapes';
 
@@ -13,9 +13,10 @@ const rotationStep = object({
 
 export const assignmentInput = object({
   scheduleId: uuid.nullable().test('either', (scheduleId, { parent, createError }) => {
-    const { rotation } = parent as { rotation?: unknown };
-    if (Boolean(scheduleId) !== Boolean(rotation)) return true;
-    return createError({ message: says(rotation ? 'schedule_or_rotation' : 'not_a_choice') });
+    const { rotation, daysOff } = parent as { rotation?: unknown; daysOff?: unknown };
+    const given = [scheduleId, rotation, daysOff].filter(Boolean).length;
+    if (given === 1) return true;
+    return createError({ message: says(given > 1 ? 'schedule_or_rotation' : 'not_a_choice') });
   }),
   rotation: array(rotationStep)
     .min(2, says('rotation_too_short'))
@@ -24,10 +25,14 @@ export const assignmentInput = object({
     .test('works', says('rotation_all_off'), steps => {
       return !steps || steps.some(step => step?.scheduleId);
     }),
+  /** In place of a schedule or a rotation. It needs `to`. */
+  daysOff: flag,
+  /** The schedule's weekly days off are worked too. */
+  everyDay: flag,
   /** Today unless given. */
   from: date.nullable(),
   /** After this date the earlier schedule returns. */
-  to: rangeEnd.nullable(),
+  to: rangeEnd.nullable().when('daysOff', { is: true, then: to => to.required() }),
 });
 export type AssignmentInput = InferType<typeof assignmentInput>;
 
@@ -40,6 +45,7 @@ const assignmentFields = object({
   to: str.nullable(),
   scheduleId: str.nullable(),
   rotation: listOf(object({ scheduleId: str.nullable(), days: int })).nullable(),
+  everyDay: bool.optional(),
   shared: bool.optional(),
 });
 

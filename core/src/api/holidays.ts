@@ -1,9 +1,14 @@
 import { object, type InferType } from 'yup';
-import { date, text } from '../input/fields';
+import { date, text, whole } from '../input/fields';
 import { ADMINS, endpoint, PEOPLE } from './endpoint';
 import { byId, pageOf, paging, str } from './shapes';
 
-export const holidayInput = object({ date: date.required(), name: text(120).required() });
+export const holidayInput = object({
+  date: date.required(),
+  name: text(120).required(),
+  /** For Eid: one holiday is added for each date, and the answer is the first. */
+  days: whole(1, 14, 'holiday_days_range').default(1),
+});
 
 export const holidayShape = object({ id: str, date: str, name: str });
 export type Holiday = InferType<typeof holidayShape>;

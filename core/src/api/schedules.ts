@@ -63,6 +63,9 @@ const planShape = hoursShape.shape({
 });
 export type SchedulePlan = InferType<typeof planShape>;
 
+/** Oldest first. The first also covers all earlier dates. */
+const versions = listOf(planShape.shape({ from: str }));
+
 export const scheduleShape = planShape.shape({
   id: str,
   companyId: str,
@@ -70,22 +73,19 @@ export const scheduleShape = planShape.shape({
   archived: bool,
   /** The active employees who have it today, alone or in a rotation. */
   headcount: int.optional(),
+  versions: versions.optional(),
 });
 export type Schedule = InferType<typeof scheduleShape>;
 
-const scheduleDetailShape = scheduleShape.shape({
-  headcount: int,
-  /** Oldest first. The first also covers all earlier dates. */
-  versions: listOf(planShape.shape({ from: str })),
-});
+const scheduleDetailShape = scheduleShape.shape({ headcount: int, versions });
 export type ScheduleDetail = InferType<typeof scheduleDetailShape>;
 
 export const listSchedules = endpoint({
   method: 'GET',
   path: '/schedules',
-  summary: 'Schedules by name, as they stand today',
+  summary: 'Schedules by name, as they stand today. `detailed` adds headcounts and versions',
   allow: SUPERVISORS,
-  query: object({ ...paging, includeArchived: flag, includeHeadcount: flag }),
+  query: object({ ...paging, includeArchived: flag, detailed: flag }),
   response: pageOf(scheduleShape),
 });
 

@@ -29,8 +29,8 @@ export const scheduleMessages = {
     ur: '{{name}} آرکائیو میں ہے۔ اسے بحال کریں یا کوئی اور شیڈول چنیں۔',
   },
   schedule_or_rotation: {
-    en: 'Give a schedule or a rotation, not both.',
-    ur: 'شیڈول یا باری میں سے صرف ایک دیں۔',
+    en: 'Give only one: a schedule, a rotation or days off.',
+    ur: 'شیڈول، باری یا آرام کے دنوں میں سے صرف ایک دیں۔',
   },
   rotation_too_short: {
     en: 'A rotation needs at least two steps.',
@@ -48,9 +48,10 @@ export const scheduleMessages = {
     en: 'This would change the finalized hours of {{name}} on {{date}}. Leave a day between that date and the change.',
     ur: 'اس سے {{name}} کے {{date}} کے حتمی گھنٹے بدل جائیں گے۔ اس تاریخ اور تبدیلی کے درمیان ایک دن چھوڑ دیں۔',
   },
+  holiday_days_range: { en: 'Enter from 1 to 14 days.', ur: '1 سے 14 دن تک لکھیں۔' },
   holiday_exists: {
-    en: 'This date is already a holiday: {{name}}.',
-    ur: 'اس تاریخ کو پہلے سے تعطیل ہے: {{name}}۔',
+    en: '{{date}} is already a holiday: {{name}}.',
+    ur: '{{date}} کو پہلے سے تعطیل ہے: {{name}}۔',
   },
   leave_overlaps: {
     en: 'Leave from {{from}} to {{to}} is already approved. Choose other dates, or have it cancelled first.',

@@ -3,8 +3,9 @@ import type { Assignment, RotationStep, ShiftSources } from './model';
 
 export interface ScheduleChoice {
   scheduleId: string | null;
-  /** A rotation's day off, on which `scheduleId` gives only the usual hours. */
+  /** An assigned day off, on which `scheduleId` gives only the usual hours. */
   resting: boolean;
+  everyDay?: boolean;
 }
 
 /**
@@ -45,9 +46,12 @@ export function assignmentsKept(
 
 export function scheduleOn(assignments: readonly Assignment[], date: LocalDate): ScheduleChoice {
   const assignment = assignmentOn(assignments, date);
-  return assignment?.rotation
-    ? rotationChoice(assignment.rotation, dayNumber(date) - dayNumber(assignment.from))
-    : { scheduleId: assignment?.scheduleId ?? null, resting: false };
+  if (!assignment) return { scheduleId: null, resting: false };
+  const { scheduleId, rotation, from, everyDay } = assignment;
+  if (scheduleId) return { scheduleId, resting: false, everyDay };
+  if (rotation) return { ...rotationChoice(rotation, dayNumber(date) - dayNumber(from)), everyDay };
+  const beneath = assignments.filter(other => other !== assignment);
+  return { scheduleId: scheduleOn(beneath, date).scheduleId, resting: true };
 }
 
 function rotationChoice(steps: readonly RotationStep[], daysIn: number): ScheduleChoice {

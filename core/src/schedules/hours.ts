@@ -1,8 +1,8 @@
 import { minutesOfDay, type LocalTime } from '../time/dates';
 import type { ShiftHours, WeekPlan } from './model';
 
-const DAY_MIN = 24 * 60;
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+export const DAY_MIN = 24 * 60;
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 /** The unpaid break comes off only a day longer than this. */
 export const BREAK_DUE_AFTER_MIN = 300;
@@ -35,6 +35,17 @@ export function endsNextDay({ start, end }: Pick<ShiftHours, 'start' | 'end'>): 
 
 function minutesOnDuty(hours: ShiftHours): number {
   return spanMinutes(hours) - (hours.gap ? minutesUntil(hours.gap.start, hours.gap.end) : 0);
+}
+
+/** The one or two stretches on duty, in minutes from the midnight before the start. */
+export function stretchesOf(hours: ShiftHours): { from: number; to: number }[] {
+  const from = minutesOfDay(hours.start);
+  const to = from + spanMinutes(hours);
+  if (!hours.gap) return [{ from, to }];
+  return [
+    { from, to: from + minutesUntil(hours.start, hours.gap.start) },
+    { from: from + minutesUntil(hours.start, hours.gap.end), to },
+  ];
 }
 
 export function scheduledMinutes(hours: ShiftHours): number {

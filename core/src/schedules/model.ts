@@ -26,13 +26,15 @@ export interface RotationStep {
   days: number;
 }
 
-/** Holds either one schedule or a rotation, which repeats from `from`. */
+/** Holds one schedule, or a rotation that repeats from `from`. With neither, its days are off. */
 export interface Assignment {
   id: string;
   from: LocalDate;
   to: LocalDate | null;
   scheduleId: string | null;
   rotation: RotationStep[] | null;
+  /** The schedule's weekly days off are worked too, at its usual hours. */
+  everyDay?: boolean;
   /** Made for several employees at once, who all hold it under this id. */
   shared?: boolean;
 }

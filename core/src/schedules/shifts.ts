@@ -74,10 +74,11 @@ function compileWeek(plan: WeekPlan): CompiledWeek {
 
 export function shiftOnDayNumber(sources: ShiftSources, day: number): Shift {
   const date = dateOfDayNumber(day);
-  const { scheduleId, resting } = scheduleOn(sources.assignments, date);
+  const { scheduleId, resting, everyDay } = scheduleOn(sources.assignments, date);
   const version = scheduleId && versionOn(sources.schedules[scheduleId] ?? [], date);
   const week = version ? compileWeek(version) : NO_SCHEDULE;
-  const working = resting ? null : week.byWeekday[weekdayOfDayNumber(day)];
+  const planned = week.byWeekday[weekdayOfDayNumber(day)] ?? (everyDay ? week.usual : null);
+  const working = resting ? null : planned;
   const { hours, startMin, endMin } = working ?? week.usual;
   const midnight = startOfDayNumber(day);
   return {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { schedulesUsed } from '@paband/core/schedules/assignments';
+import { assignmentsKept, schedulesUsed } from '@paband/core/schedules/assignments';
 import type { Assignment, ShiftSources } from '@paband/core/schedules/model';
 import { rosterEntry } from '@paband/core/schedules/roster';
 import { defaultTrackedFrom, shiftOn } from '@paband/core/schedules/shifts';
@@ -45,6 +45,46 @@ describe('assignments', () => {
     expect(startsOf(sources, '2026-11-02', '2026-11-04')).toEqual(['09:00', '22:00', '09:00']);
   });
 
+  test('swaps, ranges and lasting changes give the same shifts in whatever order they are made', () => {
+    const changes = [
+      { from: '2026-11-03', scheduleId: 's1' },
+      { from: '2026-11-04', to: '2026-11-06', scheduleId: 's2' },
+      { from: '2026-11-05', to: '2026-11-05', scheduleId: 's0' },
+      { from: '2026-11-10', scheduleId: 's0' },
+    ];
+    fc.assert(
+      fc.property(fc.shuffledSubarray(changes, { minLength: changes.length }), order => {
+        const sources = assigned({ from: '2026-12-01', scheduleId: 's0' }, ...order);
+        expect(startsOf(sources, '2026-11-02', '2026-11-10').join(', ')).toBe(
+          '09:00, 22:00, 08:00, 09:00, 08:00, 22:00, off 22:00, 22:00, 09:00',
+        );
+      }),
+      SEEDED,
+    );
+  });
+
+  test('a lasting change names the plans that will still hold over it', () => {
+    const { assignments } = assigned(
+      { from: '2026-12-01', scheduleId: 's0' },
+      { from: '2026-11-01', to: '2026-11-02', scheduleId: 's1' },
+      { from: '2026-11-02', scheduleId: 's1' },
+      { from: '2026-11-02', to: '2026-11-06', scheduleId: 's2' },
+      { from: '2026-11-10', scheduleId: 's0' },
+    );
+    const added = assignment({ from: '2026-11-03', scheduleId: 's2' });
+    expect(assignmentsKept(assignments, added)).toEqual(assignments.slice(3));
+  });
+
+  test('a day can be swapped for the weekly day off', () => {
+    const sources = assigned(
+      { scheduleId: 's1' },
+      { from: '2026-11-07', to: '2026-11-07' },
+      { from: '2026-11-08', to: '2026-11-08', scheduleId: 's0', everyDay: true },
+    );
+    expect(startsOf(sources, '2026-11-07', '2026-11-09')).toEqual(['off 22:00', '09:00', '22:00']);
+    expect(shiftOn(sources, '2026-11-07')).toMatchObject({ scheduledMin: 0, usualMin: 450 });
+  });
+
   test('24 hours on and 24 off repeats in both directions', () => {
     const rotation = [
       { scheduleId: 's2', days: 1 },
@@ -87,7 +127,7 @@ describe('assignments', () => {
   });
 });
 
-test('an edit holds from its date on, and leaves earlier hours as they were', () => {
+test('an edit holds from its date up to the next edit, and leaves other dates as they were', () => {
   const anyVersion = fc.tuple(anyPlan, anyDate).map(([plan, from]) => ({ ...plan, from }));
   fc.assert(
     fc.property(
@@ -98,7 +138,10 @@ test('an edit holds from its date on, and leaves earlier hours as they were', ()
         for (const edit of edits) {
           const edited = withVersion(versions, edit);
           for (const date of datesIn(WHOLE_RANGE)) {
-            const expected = date < edit.from ? versionOn(versions, date) : edit;
+            const overtaken = versions
+              .slice(1)
+              .some(({ from }) => edit.from < from && from <= date);
+            const expected = date < edit.from || overtaken ? versionOn(versions, date) : edit;
             expect({ ...versionOn(edited, date), from: date }).toEqual({ ...expected, from: date });
           }
           versions = edited;

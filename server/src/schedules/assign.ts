@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { AssignmentInput } from '@paband/core/api/assignments';
-import { scheduleIdsUsed } from '@paband/core/schedules/assignments';
 import type { Assignment } from '@paband/core/schedules/model';
 import { localDate } from '@paband/core/time/dates';
 import { chunk } from 'es-toolkit';
@@ -20,12 +19,8 @@ const EMPLOYEES_PER_UPDATE = 100;
 
 type Named = Pick<ScheduleRow, 'id' | 'name' | 'archived'>;
 
-function schedulesOf(tx: CompanyDb, assignment: Assignment): Promise<Named[]> {
-  return tx
-    .selectFrom('schedules')
-    .select(['id', 'name', 'archived'])
-    .where('id', 'in', scheduleIdsUsed([assignment]))
-    .execute();
+function namedSchedules(tx: CompanyDb): Promise<Named[]> {
+  return tx.selectFrom('schedules').select(['id', 'name', 'archived']).execute();
 }
 
 function assertAssignable({ scheduleId, rotation }: Assignment, schedules: Named[]): void {
@@ -74,11 +69,12 @@ export async function assign(
     to: input.to ?? null,
     scheduleId: input.scheduleId ?? null,
     rotation: input.rotation ?? null,
+    ...(input.everyDay && { everyDay: true }),
     ...(employees.length > 1 && { shared: true }),
   };
   const { from, to } = assignment;
   if (to !== null && to < from) throw invalidField('to', 'range_backwards');
-  const schedules = await schedulesOf(tx, assignment);
+  const schedules = await namedSchedules(tx);
   assertAssignable(assignment, schedules);
   const facts = await companyFacts(tx);
   assertUnlocked(facts, from, to ?? from);
@@ -107,7 +103,7 @@ export async function unassign(
   await rewriteAssignments(tx, await companyFacts(tx), employees, assignment, held =>
     held.filter(({ id }) => id !== assignmentId),
   );
-  const before = assignmentFields(assignment, await schedulesOf(tx, assignment));
+  const before = assignmentFields(assignment, await namedSchedules(tx));
   await recordAudit(
     tx,
     acting,

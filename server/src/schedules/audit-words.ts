@@ -5,7 +5,7 @@ import type { Assignment, ShiftHours } from '@paband/core/schedules/model';
 type Fields = Record<string, AuditValue>;
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const DAY_OFF = '–';
+const DAY_OFF = 'Off';
 
 function hoursInWords({ start, end, gap, breakMin }: ShiftHours): string {
   return `${start}–${gap ? `${gap.start} ${gap.end}–` : ''}${end} (${breakMin} min)`;
@@ -26,8 +26,13 @@ export function assignmentFields(
   { scheduleId, rotation, from, to }: Assignment,
   schedules: { id: string; name: string }[],
 ): Fields {
-  const nameOf = (id: string | null): string | null =>
-    schedules.find(schedule => schedule.id === id)?.name ?? null;
-  const steps = rotation?.map(step => `${nameOf(step.scheduleId) ?? DAY_OFF} × ${step.days}`);
-  return { scheduleId: nameOf(scheduleId), rotation: steps?.join(', ') ?? null, from, to };
+  const nameOf = (id: string | null): string =>
+    schedules.find(schedule => schedule.id === id)?.name ?? DAY_OFF;
+  const steps = rotation?.map(step => `${nameOf(step.scheduleId)} × ${step.days}`);
+  return {
+    scheduleId: rotation ? null : nameOf(scheduleId),
+    rotation: steps?.join(', ') ?? null,
+    from,
+    to,
+  };
 }

@@ -1,3 +1,4 @@
+import type { Holiday } from '@paband/core/api/holidays';
 import type { ShiftSources, WorkCalendar } from '@paband/core/schedules/model';
 import type { DateRange } from '@paband/core/time/dates';
 import { groupBy } from 'es-toolkit';
@@ -16,6 +17,15 @@ export function shiftSourcesOf(
   return { schedules, assignments: fromJson(employee.assignments) };
 }
 
+export function holidaysIn(db: CompanyDb, { from, to }: DateRange): Promise<Holiday[]> {
+  return db
+    .selectFrom('holidays')
+    .select(['id', 'date', 'name'])
+    .where(eb => eb.between('date', from, to))
+    .orderBy('date')
+    .execute();
+}
+
 /** Reads a range's holidays and leave once, for one employee or for all. */
 export async function loadCalendars(
   db: CompanyDb,
@@ -23,11 +33,7 @@ export async function loadCalendars(
   { from, to }: DateRange,
   employeeId?: string,
 ): Promise<(employee: CalendarOwner) => WorkCalendar> {
-  const holidayRows = await db
-    .selectFrom('holidays')
-    .select('date')
-    .where(eb => eb.between('date', from, to))
-    .execute();
+  const holidayRows = await holidaysIn(db, { from, to });
   const approved = db
     .selectFrom('leaves')
     .select(['employeeId', 'from', 'to', 'paid'])

@@ -29,7 +29,8 @@ export async function headcountsOn(
     .where('deactivatedAt', 'is', null)
     .execute();
   const held = employees.flatMap(employee => {
-    const assignment = assignmentOn(fromJson(employee.assignments), date);
+    const working = fromJson(employee.assignments).filter(one => one.scheduleId ?? one.rotation);
+    const assignment = assignmentOn(working, date);
     return assignment ? scheduleIdsUsed([assignment]) : [];
   });
   return countBy(held, id => id);

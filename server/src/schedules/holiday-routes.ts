@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { createHoliday, listHolidays, removeHoliday } from '@paband/core/api/holidays';
+import { addDays, datesIn } from '@paband/core/time/dates';
 import { recordAudit } from '../audit/record';
 import { assertUnlocked, readCompanyFacts } from '../company/facts';
 import { lockCompany } from '../company/locks';
 import { queryPage } from '../database/paging';
 import { found, invalidField } from '../http/problem';
 import { route, type Route } from '../http/route';
+import { holidaysIn } from './calendars';
 
 export const holidayRoutes: Route[] = [
   route(listHolidays, ({ db, query }) => {
@@ -17,20 +19,25 @@ export const holidayRoutes: Route[] = [
 
   route(createHoliday, call =>
     call.db.transaction(async tx => {
-      const { date, name } = call.body;
+      const { date: from, name, days } = call.body;
+      const to = addDays(from, days - 1);
       await lockCompany(tx);
-      assertUnlocked(await readCompanyFacts(tx), date);
-      const taken = await tx
-        .selectFrom('holidays')
-        .select('name')
-        .where('date', '=', date)
-        .executeTakeFirst();
+      assertUnlocked(await readCompanyFacts(tx), from, to);
+      const [taken] = await holidaysIn(tx, { from, to });
       if (taken) throw invalidField('date', 'holiday_exists', taken);
 
-      const holiday = { id: randomUUID(), date, name };
-      await tx.insert('holidays', holiday).execute();
-      await recordAudit(tx, call, { action: 'holiday_added', subject: holiday, after: { date } });
-      return holiday;
+      const added = datesIn({ from, to }).map(date => ({ id: randomUUID(), date, name }));
+      await tx.insertMany('holidays', added);
+      await recordAudit(
+        tx,
+        call,
+        added.map(({ date, ...subject }) => ({
+          action: 'holiday_added',
+          subject,
+          after: { date },
+        })),
+      );
+      return found(added[0]);
     }),
   ),
 

@@ -11,11 +11,10 @@ import {
 import { matchKey } from '@paband/core/input/match-key';
 import { localDate } from '@paband/core/time/dates';
 import { sortBy } from 'es-toolkit';
-import { fromJson } from '../database/columns';
 import { mapPage, slicePage } from '../database/paging';
 import { route, type Route, type Visit } from '../http/route';
 import { headcountsOn } from './holders';
-import { presentSchedule, tidyPlan } from './present-schedule';
+import { presentDetail, presentSchedule } from './present-schedule';
 import {
   addSchedule,
   archiveOrDelete,
@@ -28,11 +27,7 @@ import type { ScheduleRow } from './tables';
 
 async function inDetail({ db, now }: Visit, row: ScheduleRow): Promise<ScheduleDetail> {
   const today = localDate(now);
-  return {
-    ...presentSchedule(row, today),
-    headcount: (await headcountsOn(db, today))[row.id] ?? 0,
-    versions: fromJson(row.versions).map(version => ({ ...tidyPlan(version), from: version.from })),
-  };
+  return presentDetail(row, today, await headcountsOn(db, today));
 }
 
 export const planRoutes: Route[] = [
@@ -43,12 +38,11 @@ export const planRoutes: Route[] = [
       .selectAll()
       .$if(!query.includeArchived, some => some.where('archived', '=', 0))
       .execute();
-    const headcounts = query.includeHeadcount ? await headcountsOn(db, today) : null;
+    const headcounts = query.detailed ? await headcountsOn(db, today) : null;
     const page = slicePage(sortBy(rows, [row => matchKey(row.name), 'id']), query);
-    return mapPage(page, row => ({
-      ...presentSchedule(row, today),
-      ...(headcounts && { headcount: headcounts[row.id] ?? 0 }),
-    }));
+    return mapPage(page, row =>
+      headcounts ? presentDetail(row, today, headcounts) : presentSchedule(row, today),
+    );
   }),
 
   route(createSchedule, async call =>

@@ -1,4 +1,9 @@
-import type { Schedule, ScheduleInput, SchedulePlan } from '@paband/core/api/schedules';
+import type {
+  Schedule,
+  ScheduleDetail,
+  ScheduleInput,
+  SchedulePlan,
+} from '@paband/core/api/schedules';
 import { bareHours } from '@paband/core/schedules/hours';
 import { versionOn } from '@paband/core/schedules/versions';
 import type { LocalDate } from '@paband/core/time/dates';
@@ -31,5 +36,17 @@ export function presentSchedule(row: ScheduleRow, today: LocalDate): Schedule {
     name: row.name,
     ...planOn(row, today),
     archived: row.archived === 1,
+  };
+}
+
+export function presentDetail(
+  row: ScheduleRow,
+  today: LocalDate,
+  headcounts: Record<string, number>,
+): ScheduleDetail {
+  return {
+    ...presentSchedule(row, today),
+    headcount: headcounts[row.id] ?? 0,
+    versions: fromJson(row.versions).map(version => ({ ...tidyPlan(version), from: version.from })),
   };
 }
