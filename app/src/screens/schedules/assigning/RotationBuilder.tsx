@@ -1,0 +1,114 @@
+import { type GroupAssignmentInput, MAX_ROTATION_STEPS } from '@paband/core/api/assignments';
+import type { Schedule } from '@paband/core/api/schedules';
+import type { RotationStep } from '@paband/core/schedules/model';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { Card } from '../../../components/cards/Card';
+import { NumberField } from '../../../components/forms/NumberField';
+import { SelectField } from '../../../components/forms/SelectField';
+import { ToggleField } from '../../../components/forms/ToggleField';
+import { ChoiceChips } from '../../../components/inputs/ChoiceChips';
+import { FieldError } from '../../../components/inputs/FieldError';
+import { Grid } from '../../../components/layout/Grid';
+import { Row } from '../../../components/layout/Row';
+import { Stack } from '../../../components/layout/Stack';
+import { Text } from '../../../components/texts/Text';
+import type { SchemaForm } from '../../../hooks/useSchemaForm';
+import { inWords } from '../../../i18n/error-text';
+import { rotationPresets } from './rotation-presets';
+
+const FEWEST_STEPS = 2;
+
+interface Props {
+  form: SchemaForm<GroupAssignmentInput>;
+  schedules: readonly Schedule[];
+}
+
+function sameSteps(a: readonly RotationStep[], b: readonly RotationStep[]): boolean {
+  return (
+    a.length === b.length &&
+    a.every((step, i) => step.scheduleId === b[i]?.scheduleId && step.days === b[i].days)
+  );
+}
+
+export function RotationBuilder({ form, schedules }: Props): ReactElement {
+  const { t } = useTranslation('schedules');
+  const { control } = form;
+  const { fields, append, remove, replace } = useFieldArray({ control, name: 'rotation' });
+  const steps = useWatch({ control, name: 'rotation' }) ?? [];
+  const { errors } = useFormState({ control, name: 'rotation' });
+  const fault = errors.rotation?.root?.message ?? errors.rotation?.message;
+  const presets = rotationPresets(schedules);
+  const cycle = steps.reduce((days, step) => days + (Number(step.days) || 0), 0);
+
+  function applyPreset([key]: string[]): void {
+    const preset = presets.find(one => one.key === key);
+    if (!preset) return;
+    replace(preset.rotation);
+    form.setValue('everyDay', preset.everyDay);
+  }
+
+  return (
+    <Stack>
+      <ChoiceChips
+        label={t('rotation.presets')}
+        options={presets.map(({ key }) => ({ value: key, label: t(`rotation.${key}`) }))}
+        value={presets.filter(preset => sameSteps(preset.rotation, steps)).map(({ key }) => key)}
+        onChange={applyPreset}
+      />
+      {fields.map((field, i) => (
+        <Card key={field.id} quiet padding="md">
+          <Grid minWidth={170} gap="sm">
+            <SelectField
+              form={form}
+              name={`rotation.${i}.scheduleId`}
+              label={t('rotation.step', { number: i + 1 })}
+              emptyLabel={t('assign.off')}
+              options={schedules.map(({ id, name }) => ({ value: id, label: name }))}
+            />
+            <Row align="end">
+              <Stack grow>
+                <NumberField
+                  form={form}
+                  name={`rotation.${i}.days`}
+                  label={t('rotation.days', { number: i + 1 })}
+                />
+              </Stack>
+              {fields.length > FEWEST_STEPS && (
+                <IconButton
+                  icon={X}
+                  color="muted"
+                  label={t('rotation.remove', { number: i + 1 })}
+                  onPress={() => remove(i)}
+                />
+              )}
+            </Row>
+          </Grid>
+        </Card>
+      ))}
+      <FieldError error={fault && inWords(fault)} />
+      <Row justify="between" wrap>
+        <Text color="muted">{t('rotation.cycle', { days: cycle })}</Text>
+        {fields.length < MAX_ROTATION_STEPS && (
+          <Button
+            variant="link"
+            icon={Plus}
+            label={t('rotation.add')}
+            onPress={() => append({ scheduleId: null, days: 1 }, { shouldFocus: false })}
+          />
+        )}
+      </Row>
+      <ToggleField
+        form={form}
+        name="everyDay"
+        label={t('rotation.everyDay')}
+        hint={t('rotation.everyDayHint')}
+      />
+    </Stack>
+  );
+}
