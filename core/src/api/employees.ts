@@ -5,7 +5,7 @@ import { ADMINS, endpoint, PEOPLE, ROLES } from './endpoint';
 import { bool, byId, choice, int, listOf, pageOf, paging, str } from './shapes';
 import { SPREADSHEET_DOWNLOAD, spreadsheetFormat } from './spreadsheets';
 
-const EMPLOYEE_STATUSES = ['active', 'inactive'] as const;
+export const EMPLOYEE_STATUSES = ['active', 'inactive'] as const;
 
 const code = text(40);
 const name = text(120);

@@ -54,7 +54,8 @@ export function deactivate(
     const today = localDate(visit.now);
     const usualLastDay = employee.leftOn && employee.leftOn < today ? employee.leftOn : today;
     const dates = { ...employee, leftOn: leftOn ?? usualLastDay };
-    checkDateOrder({ joinedOn: employee.joinedOn, leftOn });
+    // Someone who has not started yet can still be let go today.
+    if (dates.leftOn !== today) checkDateOrder(dates);
     assertDatesMovable(employee, dates, facts.finalized);
     await assertNotLastAdmin(tx, employee);
     await setStanding(visit, editing, 'employee_deactivated', dates);
