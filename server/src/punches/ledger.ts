@@ -128,18 +128,19 @@ export async function postPunches(
 }
 
 /** What `trial` needs to tell the effect of a correction to this work day. */
-export function sequenceAround(
+export async function sequenceAround(
   db: CompanyDb,
   employeeId: string,
   date: LocalDate,
 ): Promise<SequenceRow[]> {
   const from = addDays(date, -LOOK_BACK / DAY);
   const to = addDays(date, LOOK_BACK / DAY);
-  return selectSequence(db)
+  const rows = await selectSequence(db)
     .where('employeeId', '=', employeeId)
     .where(eb => eb.between('at', instantAt(from) - LOOK_BACK, instantAt(to) + LOOK_BACK))
     .where(eb => eb.between('workDay', from, to))
     .execute();
+  return rows.filter(isInSequence);
 }
 
 /** After a change to these employees' shifts. `facts` and their rows must already show it. */

@@ -1,3 +1,28 @@
-import type { Route } from '../http/route';
+import { getClockFacts } from '@paband/core/api/clock';
+import { getPunch, getPunchPhoto, listPunches } from '@paband/core/api/punches';
+import { syncPunches } from '@paband/core/api/sync';
+import { route, type Route } from '../http/route';
+import { photoDownload } from '../verification/samples';
+import { clockFacts } from './clock-facts';
+import { noteContact } from './last-contact';
+import { pageOfPunches, punchDetail, punchInReach } from './read-punches';
+import { handIn } from './sync/hand-in';
+import { readBatch } from './sync/read-batch';
 
-export const punchRoutes: Route[] = [];
+export const punchRoutes: Route[] = [
+  route(syncPunches, async call => ({ results: await handIn(call, await readBatch(call)) })),
+
+  route(listPunches, pageOfPunches),
+
+  route(getPunch, call => punchDetail(call, call.params.id)),
+
+  route(getPunchPhoto, async call => {
+    const { punch } = await punchInReach(call, call.params.id);
+    return photoDownload(call.services.media, punch.photoRef);
+  }),
+
+  route(getClockFacts, async call => {
+    await noteContact(call);
+    return clockFacts(call);
+  }),
+];

@@ -1,11 +1,13 @@
 import { workDayOf } from '@paband/core/attendance/clock';
 import { LOOK_BACK, rejudge } from '@paband/core/attendance/rejudge';
-import type { Verdict } from '@paband/core/attendance/replay';
+import { replay, type Verdict } from '@paband/core/attendance/replay';
 import { needsReview } from '@paband/core/attendance/review';
+import type { Stint } from '@paband/core/attendance/stints';
 import type { ReviewState } from '@paband/core/attendance/vocabulary';
 import { isDateLocked } from '@paband/core/payroll/periods';
 import type { ShiftSources } from '@paband/core/schedules/model';
 import type { DateRange, Instant, LocalDate } from '@paband/core/time/dates';
+import { once } from 'es-toolkit';
 import { fromJson } from '../database/columns';
 import type { PunchRow } from './tables';
 
@@ -24,7 +26,7 @@ export const SEQUENCE_COLUMNS = [
 export type SequenceRow = Pick<PunchRow, (typeof SEQUENCE_COLUMNS)[number]>;
 
 /** The rejections that another punch's arrival can undo. */
-export const SEQUENCE_REASONS = ['duplicate', 'bad_sequence'] as const;
+const SEQUENCE_REASONS = ['duplicate', 'bad_sequence'] as const;
 
 /** The part of a punch that depends on the employee's other punches. */
 export type Standing = Pick<PunchRow, 'syncState' | 'reason' | 'workDay' | 'review'>;
@@ -45,6 +47,7 @@ type State = Pick<PunchRow, 'syncState' | 'reason'>;
 
 const LOCKED: State = { syncState: 'rejected', reason: 'period_locked' };
 
+/** Whether the punch goes through the state machine, accepted by it or not. */
 export function isInSequence({ syncState, reason }: State): boolean {
   return syncState === 'synced' || SEQUENCE_REASONS.some(each => each === reason);
 }
@@ -95,16 +98,16 @@ function replayOpenDays(
   return new Map([...replayOpenDays(rules, stored, rest, changedAt), ...barred]);
 }
 
-function changeOf(rules: Rulebook, row: SequenceRow, verdict?: Verdict): Restanding[] {
-  if (!verdict) return [];
-  const state = stateOf(verdict);
-  if (state.reason === row.reason && verdict.workDay === row.workDay) return [];
-  if ([row.workDay, verdict.workDay].some(day => isDateLocked(day, rules.finalized))) return [];
-  return [{ id: row.id, standing: standingOf(rules, row, state, verdict.workDay) }];
+/** The day of a punch outside the sequence, which only the last stint before it can sway. */
+function likelyDay(rules: Rulebook, stints: Stint[], punch: Entry): LocalDate {
+  const stint = stints.findLast(({ inAt }) => inAt <= punch.at);
+  if (!stint || (stint.outAt ?? Infinity) < punch.at) return workDayOf(rules.sources, [], punch);
+  const start = { id: stint.inId, type: 'in', at: stint.inAt, pinnedDay: stint.workDay } as const;
+  return workDayOf(rules.sources, [start], punch);
 }
 
 /**
- * Places `entries` among one employee's `stored` sequence punches, which start `LOOK_BACK` before
+ * Places `entries` among one employee's `stored` punches, which start `LOOK_BACK` before
  * `changedAt`, and says which of those stand differently as a result.
  */
 export function judgeStandings<E extends Entry>(
@@ -113,28 +116,40 @@ export function judgeStandings<E extends Entry>(
   entries: E[],
   changedAt: Instant,
 ): { placed: (E & Standing)[]; changes: Restanding[] } {
-  const isLocked = (day: LocalDate): boolean => isDateLocked(day, rules.finalized);
-  const live = stored.filter(row => row.syncState === 'synced' || !isLocked(row.workDay));
+  const isLocked = ({ workDay }: { workDay: LocalDate }): boolean =>
+    isDateLocked(workDay, rules.finalized);
+  const sequence = stored.filter(
+    row => row.syncState === 'synced' || (isInSequence(row) && !isLocked(row)),
+  );
   const entering = entries.filter(isInSequence);
-  const verdicts = replayOpenDays(rules, live, entering, changedAt);
+  const verdicts = replayOpenDays(rules, sequence, entering, changedAt);
 
-  function likelyDay(entry: Entry): LocalDate {
-    const isNear = ({ at }: Entry): boolean => at <= entry.at && at >= entry.at - LOOK_BACK;
-    return workDayOf(rules.sources, [...live, ...entering].filter(isNear), entry);
+  function stateNow(punch: Entry): State {
+    const verdict = verdicts.get(punch.id);
+    return verdict ? stateOf(verdict) : punch;
+  }
+  const stints = once(() => {
+    const counted = [...sequence, ...entering].filter(each => stateNow(each).reason === null);
+    return replay<Entry>(rules.sources, counted).stints;
+  });
+  function standingNow(punch: Entry): Standing {
+    const known = punch.reason === 'voided' ? punch.workDay : verdicts.get(punch.id)?.workDay;
+    return standingOf(rules, punch, stateNow(punch), known ?? likelyDay(rules, stints(), punch));
   }
 
-  function place(entry: Entry): Standing {
-    if (entry.reason === 'voided') {
-      return standingOf(rules, entry, entry, entry.workDay ?? likelyDay(entry));
-    }
-    const verdict = verdicts.get(entry.id);
-    const workDay = verdict?.workDay ?? likelyDay(entry);
-    if (isLocked(workDay)) return standingOf(rules, entry, LOCKED, workDay);
-    return standingOf(rules, entry, verdict ? stateOf(verdict) : entry, workDay);
-  }
-
-  return {
-    placed: entries.map(entry => ({ ...entry, ...place(entry) })),
-    changes: live.flatMap(row => changeOf(rules, row, verdicts.get(row.id))),
-  };
+  const placed = entries.map(entry => {
+    const standing = standingNow(entry);
+    const barred = isLocked(standing) && entry.reason !== 'voided';
+    return {
+      ...entry,
+      ...(barred ? standingOf(rules, entry, LOCKED, standing.workDay) : standing),
+    };
+  });
+  const changes = stored.flatMap(row => {
+    if (row.at < changedAt || isLocked(row)) return [];
+    const standing = standingNow(row);
+    const same = standing.reason === row.reason && standing.workDay === row.workDay;
+    return same || isLocked(standing) ? [] : [{ id: row.id, standing }];
+  });
+  return { placed, changes };
 }

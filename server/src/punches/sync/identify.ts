@@ -1,0 +1,68 @@
+import type { SentPunch } from '@paband/core/api/sync';
+import { judgeTime, type TimeVerdict } from '@paband/core/attendance/device-clock';
+import { isKiosk, type Caller } from '../../access/caller';
+import { ownEmployeeId } from '../../access/reach';
+import type { CompanyDb } from '../../database/company-db';
+import type { Visit } from '../../http/route';
+import { badgeHolderAt } from '../../kiosk/badges';
+import type { PunchRow } from '../tables';
+import type { Outcome } from './outcome';
+import type { Incoming } from './read-batch';
+
+/** A punch that is still to be judged, and whose it is. */
+export interface Claim extends Incoming {
+  employeeId: string;
+  time: TimeVerdict;
+}
+
+export async function storedAlready(
+  db: CompanyDb,
+  punches: Incoming[],
+): Promise<Map<string, PunchRow>> {
+  const ids = punches.map(({ sent }) => sent.id);
+  const rows = await db.selectFrom('punches').selectAll().where('id', 'in', ids).execute();
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+/** The answer for an id that is already stored, or null if that punch is to be judged again. */
+export function answerToRepeat(row: PunchRow, employeeId: string, caller: Caller): Outcome | null {
+  if (row.employeeId !== employeeId) return 'invalid';
+  // Otherwise a friend could scan the badge at work, and its owner add the photo from home.
+  const sameSource = isKiosk(caller) === (row.source === 'kiosk');
+  return row.syncState === 'pending' && sameSource ? null : { row };
+}
+
+async function employeeOf(
+  { db, caller, now }: Visit<Caller>,
+  { qrToken }: SentPunch,
+  time: TimeVerdict,
+  stored?: PunchRow,
+): Promise<string | null> {
+  if (!isKiosk(caller)) return ownEmployeeId(caller);
+  if (!qrToken) return null;
+  const holder = await badgeHolderAt(db, qrToken, stored?.at ?? time.at);
+  return holder ?? (stored?.deviceId === caller.deviceId ? stored.employeeId : null);
+}
+
+/** Sorts a batch into the punches to judge, and those whose answer is already known. */
+export async function identify(
+  visit: Visit<Caller>,
+  punches: Incoming[],
+): Promise<{ claims: Claim[]; outcomes: Map<string, Outcome> }> {
+  const { db, caller, now } = visit;
+  // The transaction looks again, so this look is only for a badge or to spare the matcher.
+  const worthLooking = punches.some(({ samples }) => isKiosk(caller) || samples.length > 0);
+  const stored = worthLooking ? await storedAlready(db, punches) : null;
+
+  const claims: Claim[] = [];
+  const outcomes = new Map<string, Outcome>();
+  for (const { sent, samples } of punches) {
+    const row = stored?.get(sent.id);
+    const time = judgeTime({ at: Date.parse(sent.at), ageMs: sent.ageMs }, now);
+    const employeeId = await employeeOf(visit, sent, time, row);
+    const known = employeeId && row && answerToRepeat(row, employeeId, caller);
+    if (employeeId && !known) claims.push({ sent, samples, employeeId, time });
+    else outcomes.set(sent.id, known || 'invalid_badge');
+  }
+  return { claims, outcomes };
+}

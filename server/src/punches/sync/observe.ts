@@ -1,0 +1,69 @@
+import type { SentPunch } from '@paband/core/api/sync';
+import {
+  judgeKioskPlace,
+  judgePhonePlace,
+  type Fix,
+  type PlaceVerdict,
+} from '@paband/core/attendance/geofence';
+import type { PunchReason } from '@paband/core/attendance/vocabulary';
+import { isKiosk, type Caller } from '../../access/caller';
+import { bit, toJson } from '../../database/columns';
+import { found } from '../../http/problem';
+import type { Visit } from '../../http/route';
+import { draftPunch, type Ledger, type PunchDraft } from '../ledger';
+import type { Claim } from './identify';
+
+type Place = PlaceVerdict & Partial<Fix>;
+
+function fixOf({ lat, lng, accuracyM, mocked }: SentPunch): Fix | null {
+  return typeof lat === 'number' && typeof lng === 'number'
+    ? { lat, lng, accuracyM, mocked }
+    : null;
+}
+
+function judgePlace(caller: Caller, { employee, facts }: Ledger, fix: Fix | null): Place {
+  const fence = found(facts.locations.get(employee.locationId));
+  const verdict = isKiosk(caller)
+    ? judgeKioskPlace(fix, facts.locations.get(caller.locationId) ?? fence, fence)
+    : judgePhonePlace(fix, fence, employee.fieldWorker === 1);
+  return { ...fix, ...verdict };
+}
+
+function objectionTo(
+  caller: Caller,
+  { facts }: Ledger,
+  { sent, time }: Claim,
+  place: Place,
+): PunchReason | null {
+  if (time.rejected) return time.rejected;
+  // An offline device cannot know that its access has ended, so the punch is kept for a manager.
+  if (caller.endedAt !== null && time.at > caller.endedAt) return 'invalid';
+  const fromOwnBrowser = sent.platform === 'web' && !isKiosk(caller);
+  if (fromOwnBrowser && facts.company.browserPunches === 0) return 'browser_not_allowed';
+  return place.blocked;
+}
+
+/** Judges a new punch's time and place. That happens once, so a later try can change neither. */
+export function observe({ caller, now }: Visit<Caller>, ledger: Ledger, claim: Claim): PunchDraft {
+  const { sent, time } = claim;
+  const place = judgePlace(caller, ledger, fixOf(sent));
+  const reason = objectionTo(caller, ledger, claim, place);
+  return draftPunch(ledger, {
+    id: sent.id,
+    type: sent.type,
+    at: time.at,
+    deviceAt: time.deviceAt,
+    receivedAt: now,
+    syncState: reason ? 'rejected' : 'synced',
+    reason,
+    source: isKiosk(caller) ? 'kiosk' : 'phone',
+    platform: sent.platform ?? null,
+    deviceId: isKiosk(caller) ? caller.deviceId : null,
+    lat: place.lat ?? null,
+    lng: place.lng ?? null,
+    accuracyM: typeof place.accuracyM === 'number' ? Math.round(place.accuracyM) : null,
+    distanceM: place.distanceM,
+    insideGeofence: place.insideGeofence === null ? null : bit(place.insideGeofence),
+    flags: toJson([...place.flags, ...time.flags]),
+  });
+}
