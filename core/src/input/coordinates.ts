@@ -65,7 +65,7 @@ export function parseCoordinates(typed: string): Coordinates | null {
 
 /** Six decimals are about 10 cm. */
 export function formatCoordinates({ lat, lng }: Coordinates): string {
-  return [lat, lng].map(degrees => Number(degrees.toFixed(6))).join(', ');
+  return [lat, lng].map(degrees => degrees.toFixed(6).replace(/0{1,5}$/, '')).join(', ');
 }
 
 /** A rough box, enough to notice a swapped or mistyped pair. */
