@@ -14,8 +14,13 @@ export async function submitSignIn(page: Page, { email, phone, password = TEST_P
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
+/** The sign-in screen lies under every other signed-out screen, and goes with them. */
+export async function expectSignedIn(page: Page) {
+  await expect(page.getByLabel('E-mail or mobile number', { exact: true })).toHaveCount(0);
+}
+
 export async function signInAs(page: Page, login: Login) {
   await page.goto('/app/');
   await submitSignIn(page, login);
-  await expect(page.getByLabel('E-mail or mobile number', { exact: true })).toHaveCount(0);
+  await expectSignedIn(page);
 }

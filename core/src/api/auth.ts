@@ -29,10 +29,12 @@ function isLogin(typed: unknown): boolean {
   return typeof typed !== 'string' || parseMobile(typed) !== null || email.isValidSync(typed);
 }
 
-/** One of the `companies` in a 409 `choose_company`. */
+/** One of the `companies` in a 409 `choose_company`. Colleagues who share a phone have one each. */
 export interface CompanyChoice {
   id: string;
   name: string;
+  userId: string;
+  userName: string;
 }
 
 export const signUp = endpoint({
@@ -54,9 +56,9 @@ export const signIn = endpoint({
   method: 'POST',
   path: '/auth/signin',
   summary:
-    'Sign in by e-mail or mobile number. A 409 `choose_company` has `companies`: send one as `companyId`',
+    'Sign in by e-mail or mobile number. A 409 `choose_company` has `companies`: name one by `companyId` or `userId`',
   allow: 'anyone',
-  body: object({ email: login, password, companyId: uuid }),
+  body: object({ email: login, password, companyId: uuid, userId: uuid }),
   response: signedIn,
 });
 

@@ -24,8 +24,8 @@ export const accountMessages = {
   },
   wrong_password: { en: 'That is not your password.', ur: 'یہ آپ کا پاس ورڈ نہیں۔' },
   choose_company: {
-    en: 'You have an account in more than one company. Choose one.',
-    ur: 'آپ کا اکاؤنٹ ایک سے زیادہ کمپنیوں میں ہے۔ ایک چنیں۔',
+    en: 'That password opens more than one account. Choose one.',
+    ur: 'اس پاس ورڈ سے ایک سے زیادہ اکاؤنٹ کھلتے ہیں۔ ایک چنیں۔',
   },
   account_closed: {
     en: 'Your company has closed this account.',

@@ -1,5 +1,4 @@
 import type { CompanyChoice, SignedIn, signIn } from '@paband/core/api/auth';
-import { uniqBy } from 'es-toolkit';
 import { Problem } from '../http/problem';
 import type { Call } from '../http/route';
 import { limitFailures } from './attempts';
@@ -19,23 +18,25 @@ async function thoseOpenedBy(password: string, accounts: Account[]): Promise<Acc
 }
 
 function theOnlyOne(accounts: Account[]): Account {
-  const companies: CompanyChoice[] = uniqBy(accounts, account => account.companyId).map(
-    ({ companyId, companyName }) => ({ id: companyId, name: companyName }),
-  );
-  if (companies.length > 1) throw new Problem(409, 'choose_company', { extra: { companies } });
-  const account = accounts.find(({ disabledAt }) => disabledAt === null) ?? accounts[0];
+  const [account, another] = accounts;
   if (!account) throw new Problem(401, 'account_closed');
-  return account;
+  if (!another) return account;
+  const companies = accounts.map(({ companyId, companyName, id, name }): CompanyChoice => {
+    return { id: companyId, name: companyName, userId: id, userName: name };
+  });
+  throw new Problem(409, 'choose_company', { extra: { companies } });
 }
 
 export async function signInWithPassword(call: Call<typeof signIn>): Promise<SignedIn> {
   const { database } = call.services;
-  const { email, password, companyId } = call.body;
+  const { email, password, companyId, userId } = call.body;
   const login = parseLogin(email);
   const attempt = { kind: 'password', account: login.address } as const;
   const opened = await limitFailures(call, attempt, async () => {
     const accounts = await accountsWith(database, login);
-    const meant = accounts.filter(account => !companyId || account.companyId === companyId);
+    const meant = accounts
+      .filter(account => !companyId || account.companyId === companyId)
+      .filter(account => !userId || account.id === userId);
     return thoseOpenedBy(password, meant);
   });
   if (!opened) throw new Problem(401, 'wrong_credentials');

@@ -27,6 +27,7 @@ export function accountsWith(database: Database, { channel, address }: Login): P
     .where(`users.${channel}`, '=', address)
     .where('passwordHash', 'is not', null)
     .orderBy('companies.name')
+    .orderBy('users.name')
     .$narrowType<{ passwordHash: string }>()
     .execute();
 }

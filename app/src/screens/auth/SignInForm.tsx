@@ -28,10 +28,10 @@ export function SignInForm(): ReactElement {
     }),
   );
 
-  function choose(companyId: string): void {
+  function choose(userId: string): void {
     setCompanies([]);
     form
-      .handleSubmit(values => enter({ ...values, companyId }))()
+      .handleSubmit(values => enter({ ...values, userId }))()
       .catch(toast.failure);
   }
 
@@ -43,11 +43,17 @@ export function SignInForm(): ReactElement {
       </Form>
       <Dialog
         open={companies.length > 0}
-        title={t('signIn.whichCompany')}
+        title={t('signIn.whichAccount')}
         onClose={() => setCompanies([])}
       >
-        {companies.map(({ id, name }) => (
-          <DialogChoice key={id} icon={Building} label={name} onPress={() => choose(id)} />
+        {companies.map(({ name, userId, userName }) => (
+          <DialogChoice
+            key={userId}
+            icon={Building}
+            label={name}
+            consequence={userName}
+            onPress={() => choose(userId)}
+          />
         ))}
       </Dialog>
     </>
