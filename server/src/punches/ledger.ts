@@ -8,7 +8,7 @@ import { toJson } from '../database/columns';
 import type { CompanyDb } from '../database/company-db';
 import type { EmployeeRow } from '../people/tables';
 import { shiftSourcesOf } from '../schedules/calendars';
-import { saveStandings, selectSequence } from './sequence-rows';
+import { saveStandings, selectSequence, selectStandings } from './sequence-rows';
 import { isInSequence, judgeStandings, type Rulebook, type SequenceRow } from './standing';
 import type { PunchRow } from './tables';
 
@@ -110,7 +110,7 @@ export async function postPunches(
   const entries = [...add, ...change];
   if (entries.length === 0) return [];
   const changedAt = Math.min(...entries.map(({ at }) => at));
-  const stored = await selectSequence(tx)
+  const stored = await selectStandings(tx)
     .where('employeeId', '=', employee.id)
     .where('at', '>=', changedAt - LOOK_BACK)
     .execute();
@@ -128,19 +128,18 @@ export async function postPunches(
 }
 
 /** What `trial` needs to tell the effect of a correction to this work day. */
-export async function sequenceAround(
+export function sequenceAround(
   db: CompanyDb,
   employeeId: string,
   date: LocalDate,
 ): Promise<SequenceRow[]> {
   const from = addDays(date, -LOOK_BACK / DAY);
   const to = addDays(date, LOOK_BACK / DAY);
-  const rows = await selectSequence(db)
+  return selectSequence(db)
     .where('employeeId', '=', employeeId)
     .where(eb => eb.between('at', instantAt(from) - LOOK_BACK, instantAt(to) + LOOK_BACK))
     .where(eb => eb.between('workDay', from, to))
     .execute();
-  return rows.filter(isInSequence);
 }
 
 /** After a change to these employees' shifts. `facts` and their rows must already show it. */
@@ -152,7 +151,7 @@ export async function rejudgeEmployees(
 ): Promise<void> {
   for (const some of chunk(employees, EMPLOYEES_PER_QUERY)) {
     const ids = some.map(({ id }) => id);
-    const rows = await selectSequence(tx)
+    const rows = await selectStandings(tx)
       .select('employeeId')
       .where('employeeId', 'in', ids)
       .where('at', '>=', changedAt - LOOK_BACK)

@@ -26,7 +26,7 @@ export const SEQUENCE_COLUMNS = [
 export type SequenceRow = Pick<PunchRow, (typeof SEQUENCE_COLUMNS)[number]>;
 
 /** The rejections that another punch's arrival can undo. */
-const SEQUENCE_REASONS = ['duplicate', 'bad_sequence'] as const;
+export const SEQUENCE_REASONS = ['duplicate', 'bad_sequence'] as const;
 
 /** The part of a punch that depends on the employee's other punches. */
 export type Standing = Pick<PunchRow, 'syncState' | 'reason' | 'workDay' | 'review'>;
