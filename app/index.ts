@@ -3,5 +3,7 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name } from './app.json';
+import { registerBackgroundSync } from './src/services/sync/background-sync';
 
 AppRegistry.registerComponent(name, () => App);
+registerBackgroundSync();

@@ -29,11 +29,11 @@ export interface CaptureTurn {
  * time to act on the hint.
  */
 export function useCaptureTurn(
-  { mode, onCapture }: CaptureProps,
+  { mode, hint, onCapture }: CaptureProps,
   takeSample: (left: AbortSignal) => Promise<Sample | undefined>,
 ): CaptureTurn {
   const opening = mode === 'auto' ? 'counting' : 'waiting';
-  const [phase, setPhase] = useState<CaptureTurn['phase']>(opening);
+  const [phase, setPhase] = useState<CaptureTurn['phase']>(hint ? 'waiting' : opening);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
 

@@ -1,9 +1,12 @@
-import { takeStamp } from './stamp';
 import type { UptimeStamp } from './types';
 
-/** Milliseconds since the stamp, or undefined unless the device provably has not restarted. */
-export function ageOf(stamp: UptimeStamp): number | undefined {
-  const now = takeStamp();
-  const sameBoot = now.bootId !== null && now.bootId === stamp.bootId;
-  return sameBoot && now.elapsedMs >= stamp.elapsedMs ? now.elapsedMs - stamp.elapsedMs : undefined;
+/** Undefined unless both readings are provably from one start of the device. */
+export function msBetween(from: UptimeStamp, to: UptimeStamp): number | undefined {
+  const sameBoot = from.bootId !== null && from.bootId === to.bootId;
+  return sameBoot ? to.elapsedMs - from.elapsedMs : undefined;
+}
+
+export function ageAt(stamp: UptimeStamp, now: UptimeStamp): number | undefined {
+  const age = msBetween(stamp, now);
+  return age !== undefined && age >= 0 ? age : undefined;
 }

@@ -1,4 +1,4 @@
-import { ageOf } from '../../../src/services/uptime/age';
+import { ageAt } from '../../../src/services/uptime/age';
 import { takeStamp } from '../../../src/services/uptime/stamp';
 import { phone } from '../../support/native-mocks-phone';
 
@@ -8,7 +8,7 @@ test('the age is the time that passed, whatever was done to the clock', () => {
   const stamp = takeStamp();
   jest.useFakeTimers({ now: new Date('2020-01-01') });
   phone.uptime.elapsedMs += 90_000;
-  expect(ageOf(stamp)).toBe(90_000);
+  expect(ageAt(stamp, takeStamp())).toBe(90_000);
 });
 
 test.each([
@@ -19,5 +19,5 @@ test.each([
   phone.uptime = { elapsedMs: 5_000, bootId };
   const stamp = takeStamp();
   phone.uptime = later;
-  expect(ageOf(stamp)).toBeUndefined();
+  expect(ageAt(stamp, takeStamp())).toBeUndefined();
 });

@@ -1,0 +1,14 @@
+import { getClockFacts } from '@paband/core/api/clock';
+import { deviceQueue, showQueue } from '../queue/device-queue';
+import { saveFacts } from '../queue/saved-facts';
+import { store } from '../storage/store';
+import { takeStamp } from '../uptime/stamp';
+import { callAs } from './device-sender';
+
+export async function refreshFacts(owner: string): Promise<void> {
+  await deviceQueue(owner).catchUp(async () => {
+    const facts = await callAs(owner, getClockFacts);
+    await saveFacts(store, owner, { facts, deviceTime: Date.now(), stamp: takeStamp() });
+  });
+  await showQueue(owner);
+}
