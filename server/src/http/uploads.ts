@@ -42,6 +42,8 @@ export async function readUpload(request: FastifyRequest, limits: UploadLimits):
   try {
     return await readParts(request, limits);
   } catch (error) {
+    // Left unread, the rest would block the client's next request on this connection.
+    request.raw.unpipe().resume();
     const pastLimit =
       error instanceof Problem || (error as { statusCode?: number }).statusCode === 413;
     throw pastLimit ? error : new Problem(400, 'unreadable_request');
