@@ -1,8 +1,10 @@
 import { object, type InferType } from 'yup';
 import { PUNCH_TYPES, REQUEST_STATUSES } from '../attendance/vocabulary';
 import { date, instant, oneOf, text, uuid } from '../input/fields';
-import { endpoint, PEOPLE } from './endpoint';
-import { choice, str } from './shapes';
+import { dayFiguresShape } from './day-figures';
+import { endpoint, PEOPLE, SUPERVISORS } from './endpoint';
+import { punchShape } from './punches';
+import { bool, byId, choice, listOf, pageOf, paging, rangeEnd, reviewNote, str } from './shapes';
 
 export const correctionInput = object({
   /** Made by the device, so that a request sent twice is filed once. */
@@ -43,5 +45,81 @@ export const requestCorrection = endpoint({
   allow: PEOPLE,
   body: correctionInput,
   response: correctionShape,
+  creates: true,
+});
+
+export const listCorrections = endpoint({
+  method: 'GET',
+  path: '/corrections',
+  summary: "Requests in the caller's reach: newest first, but oldest first for `status=pending`",
+  allow: PEOPLE,
+  query: object({
+    ...paging,
+    status: oneOf(REQUEST_STATUSES),
+    employeeId: uuid,
+    from: date,
+    to: rangeEnd,
+  }),
+  response: pageOf(correctionShape),
+});
+
+const previewDayShape = dayFiguresShape.shape({
+  /** The punches that count. `changed` marks those that the other side lacks. */
+  punches: listOf(object({ type: choice(PUNCH_TYPES), at: str, changed: bool })),
+});
+export type PreviewDay = InferType<typeof previewDayShape>;
+
+const correctionPreviewShape = object({
+  before: previewDayShape,
+  after: previewDayShape.nullable(),
+  /** Why it cannot be approved, in words. There is then no `after`. */
+  obstacle: str.nullable(),
+});
+export type CorrectionPreview = InferType<typeof correctionPreviewShape>;
+
+export const previewCorrection = endpoint({
+  method: 'GET',
+  path: '/corrections/:id/preview',
+  summary: 'The day as it is, and as it would be if this pending request were approved',
+  allow: PEOPLE,
+  params: byId,
+  response: correctionPreviewShape,
+});
+
+export const approveCorrection = endpoint({
+  method: 'POST',
+  path: '/corrections/:id/approve',
+  summary: 'Make the requested punch, and void the one that it replaces',
+  allow: SUPERVISORS,
+  params: byId,
+  body: object({ reviewNote: reviewNote.nullable() }),
+  response: correctionShape,
+});
+
+export const rejectCorrection = endpoint({
+  method: 'POST',
+  path: '/corrections/:id/reject',
+  summary: 'Refuse a request, with a reason that the employee sees',
+  allow: SUPERVISORS,
+  params: byId,
+  body: object({ reviewNote: reviewNote.required() }),
+  response: correctionShape,
+});
+
+export const enterPunch = endpoint({
+  method: 'POST',
+  path: '/punches',
+  summary: "Enter someone's punch. The usual rules find its work day, unless `date` names it",
+  allow: SUPERVISORS,
+  body: object({
+    employeeId: uuid.required(),
+    type: oneOf(PUNCH_TYPES).required(),
+    at: instant.required(),
+    reason: text(500).required(),
+    date: date.nullable(),
+    until: instant.nullable(),
+    replacesPunchId: uuid.nullable(),
+  }),
+  response: punchShape,
   creates: true,
 });

@@ -28,6 +28,13 @@ const STATE_AFTER: Record<PunchType, ClockState> = {
   break_end: 'in',
 };
 
+const OPPOSITE: Record<PunchType, PunchType> = {
+  in: 'out',
+  out: 'in',
+  break_start: 'break_end',
+  break_end: 'break_start',
+};
+
 /** The usual next punch comes first. */
 export function typesAllowed(state: ClockState): readonly [PunchType, ...PunchType[]] {
   return ALLOWED[state];
@@ -35,4 +42,9 @@ export function typesAllowed(state: ClockState): readonly [PunchType, ...PunchTy
 
 export function stateAfter(type: PunchType): ClockState {
   return STATE_AFTER[type];
+}
+
+/** The punch that brings back the state which this one ended. */
+export function oppositeOf(type: PunchType): PunchType {
+  return OPPOSITE[type];
 }

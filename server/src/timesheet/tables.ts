@@ -18,6 +18,15 @@ export interface CorrectionRow {
   createdAt: Instant;
 }
 
+export interface DayConfirmationRow {
+  companyId: string;
+  date: LocalDate;
+  employeeId: string;
+  /** What the manager saw. The confirmation holds only while the day still gives the same. */
+  figures: string;
+}
+
 export interface TimesheetTables {
   corrections: CorrectionRow;
+  dayConfirmations: DayConfirmationRow;
 }

@@ -24,4 +24,9 @@ export async function createTimesheetTables(schema: SchemaModule): Promise<void>
       ['status', 'createdAt'],
     ],
   });
+  await createCompanyTable(schema, 'dayConfirmations', {
+    columns: { date: 'text', employeeId: 'text', figures: 'text' },
+    key: ['date', 'employeeId'],
+    references: { employeeId: 'employees' },
+  });
 }
