@@ -1,3 +1,4 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Flag from 'lucide-react-native/icons/flag';
@@ -25,6 +26,8 @@ const t = i18n.getFixedT(null, 'schedules');
 
 export const schedulesArea: Area = {
   screens: [
+    { name: 'MyShifts', path: 'shifts', audience: ['staff'], title: () => t('mine.title'), menu: { icon: CalendarCheck, group: 'me' },
+      load: async () => (await import('../../screens/schedules/roster/MyShiftsScreen')).MyShiftsScreen },
     {
       name: 'Roster',
       path: 'roster',

@@ -4,7 +4,7 @@ import { showQueue, useQueue } from '../queue/device-queue';
 import type { QueueEntry } from '../queue/entries';
 import { syncNow } from '../sync/device-sync';
 
-const WAIT_FOR_ANSWER = 2.5 * SECOND;
+export const WAIT_FOR_ANSWER = 2.5 * SECOND;
 
 /** The work goes on, but the person waits no longer than this for it, and offline not at all. */
 export function waitAtMost<Result>(ms: number, work: Promise<Result>): Promise<Result | undefined> {

@@ -4,9 +4,11 @@ import { ApiError } from '../api/api-error';
 import { currentOwner, deviceQueue } from '../queue/device-queue';
 import { sendBriefly } from './patience';
 
+export type CorrectionRequest = Omit<CorrectionInput, 'id'>;
+
 /** Throws if it cannot be saved, or if the server refuses it while the person is still there. */
 export async function submitCorrection(
-  request: Omit<CorrectionInput, 'id'>,
+  request: CorrectionRequest,
 ): Promise<'filed' | 'queued'> {
   const owner = currentOwner();
   const id = newId();

@@ -25,6 +25,9 @@ const VERIFY_WORDS: Record<VerifyMode, string[]> = {
   face_voice: ['face and voice', 'voice face', 'voice and face', 'both', 'چہرہ اور آواز', 'دونوں'],
 };
 
+// Excel saves a long number as 3.52021E+12, and reads that back as 3520210000000.
+const ROUNDED = /^(\d([.,]\d+)?e\+\d+|\d[.,]\d+e\d+|\d{6}0{7}|923\d{3}0{6})$/i;
+
 const CHOICES_SHOWN = 10;
 
 function wordKey(word: string): string {
@@ -48,16 +51,23 @@ export function readYesOrNo(cell: string): boolean | Unreadable {
   return NO.includes(word) ? false : YES.includes(word) || new Unreadable('cell_not_yes_or_no');
 }
 
+// Not "45,00", which is more likely 45,000 with a zero missing.
+const DECIMAL_COMMA = /^(\d{4,}|\d{1,3}(?:[.\s]\d{3})+),(\d\d?)$/;
+
 export function readRupees(cell: string): number | Unreadable {
-  const paisa = parseRupees(cell);
-  return Number.isNaN(paisa) ? new Unreadable('cell_not_rupees') : paisa;
+  const [, whole, fraction] = DECIMAL_COMMA.exec(cell) ?? [];
+  const paisa = parseRupees(whole ? `${whole.replace(/\D/g, '')}.${fraction}` : cell);
+  if (!Number.isNaN(paisa)) return paisa;
+  return new Unreadable(ROUNDED.test(cell) ? 'cell_rounded_by_excel' : 'cell_not_rupees');
 }
 
-// Excel saves a long number as 3.52021E+12, and reads that back as 3520210000000.
-const ROUNDED = /^(\d([.,]\d+)?e\+\d+|\d[.,]\d+e\d+|\d{6}0{7}|923\d{3}0{6})$/i;
-
-export function readIdentifier(cell: string): string | Unreadable {
+export function readCode(cell: string): string | Unreadable {
   return ROUNDED.test(plainDigits(cell)) ? new Unreadable('cell_rounded_by_excel') : cell;
+}
+
+/** To see all the digits of a CNIC or mobile, people format it as a number, with commas and ".00". */
+export function readLongNumber(cell: string): string | Unreadable {
+  return readCode(cell.replace(/[.,]00?$/, '').replace(/[.,](?=[\d.,]+$)/g, ''));
 }
 
 export function dateReader(order: DateOrder | undefined): CellReader<LocalDate> {

@@ -29,12 +29,20 @@ interface Outcome extends Pick<ImportReport, 'items' | 'skipped'> {
 }
 
 function presentItem({ row, input }: Candidate, hire?: Hire): ImportedEmployee {
-  const { email = null, joinedOn = null } = input;
   return {
-    ...input,
-    email,
-    joinedOn,
     row,
+    code: input.code,
+    name: input.name,
+    cnic: input.cnic,
+    phone: input.phone,
+    email: input.email ?? null,
+    role: input.role,
+    locationId: input.locationId,
+    scheduleId: input.scheduleId,
+    monthlySalaryPaisa: input.monthlySalaryPaisa,
+    fieldWorker: input.fieldWorker,
+    verify: input.verify,
+    joinedOn: input.joinedOn ?? null,
     id: hire?.record.id ?? null,
     inviteCode: hire?.inviteCode ?? null,
   };

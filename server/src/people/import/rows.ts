@@ -11,7 +11,8 @@ import {
   damageTo,
   dateReader,
   nameReader,
-  readIdentifier,
+  readCode,
+  readLongNumber,
   readRole,
   readRupees,
   readVerify,
@@ -39,10 +40,10 @@ function cellOf({ positions }: Layout, { cells }: TableRow, column: ImportColumn
 
 function readersFor({ locations, schedules }: Workplace, joiningDates: string[]): Readers {
   return {
-    code: ['code', readIdentifier],
+    code: ['code', readCode],
     name: ['name'],
-    cnic: ['cnic', readIdentifier],
-    phone: ['phone', readIdentifier],
+    cnic: ['cnic', readLongNumber],
+    phone: ['phone', readLongNumber],
     location: ['locationId', nameReader(locations)],
     schedule: ['scheduleId', nameReader(schedules)],
     salary: ['monthlySalaryPaisa', readRupees],
@@ -56,9 +57,8 @@ function readersFor({ locations, schedules }: Workplace, joiningDates: string[])
 
 /** Printed lists repeat their header on each page, and end in a total. */
 function isPerson(layout: Layout, row: TableRow): boolean {
-  const cnic = cellOf(layout, row, 'cnic');
-  if (/\d/.test(cnic + cellOf(layout, row, 'phone'))) return true;
-  return columnTitled(cnic) !== 'cnic' && !row.cells.some(cell => TOTAL.test(cell));
+  if (columnTitled(cellOf(layout, row, 'cnic')) === 'cnic') return false;
+  return cellOf(layout, row, 'schedule') !== '' || !row.cells.some(cell => TOTAL.test(cell));
 }
 
 // An unquoted 60,000 becomes a salary of 60, and pushes the rest of the row along.

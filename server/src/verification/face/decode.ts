@@ -50,7 +50,7 @@ export async function decodePhoto(photo: Uint8Array): Promise<Picture | null> {
 /** Made from the pixels alone, so none of the upload's metadata survives. */
 export async function encodePhoto({ rgb, width, height }: Picture): Promise<KeptSample> {
   const bytes = await sharp(rgb, { raw: { width, height, channels: 3 } })
-    .jpeg({ quality: 85 })
+    .jpeg({ quality: 85, optimiseCoding: false })
     .toBuffer();
   return { bytes, mediaType: 'image/jpeg' };
 }

@@ -21,31 +21,36 @@ export function smoothCrop(picture: Picture, view: View): Planes {
 function sample({ rgb, width, height }: Picture, view: View, perSide: number): Planes {
   const area = view.width * view.height;
   const planes = new Float32Array(3 * area);
-  const corner = pointIn(view, 0, 0);
-  const step = stepFrom({ x: 0, y: 0 }, { x: 1 / perSide, y: 0 }, view);
+  const { x: stepX, y: stepY } = stepFrom({ x: 0, y: 0 }, { x: 1 / perSide, y: 0 }, view);
   const share = 1 / (perSide * perSide);
+  const rows = view.height * perSide;
 
-  for (let row = 0; row < view.height * perSide; row++) {
+  for (let row = 0; row < rows; row++) {
+    const start = pointIn(view, 0.5 / (view.width * perSide), (row + 0.5) / rows);
+    // A pixel's value belongs to its centre, half a pixel in from its corner.
+    let x = start.x - 0.5;
+    let y = start.y - 0.5;
     const rowStart = Math.floor(row / perSide) * view.width;
-    for (let column = 0; column < view.width * perSide; column++) {
-      // A pixel's value belongs to its centre, half a pixel in from its corner.
-      const x = corner.x + step.x * (column + 0.5) - step.y * (row + 0.5) - 0.5;
-      const y = corner.y + step.y * (column + 0.5) + step.x * (row + 0.5) - 0.5;
-      const left = Math.floor(x);
-      const top = Math.floor(y);
+    for (let target = rowStart; target < rowStart + view.width; target++) {
       let red = 0;
       let green = 0;
       let blue = 0;
-      for (let nearY = Math.max(top, 0); nearY <= top + 1 && nearY < height; nearY++) {
-        for (let nearX = Math.max(left, 0); nearX <= left + 1 && nearX < width; nearX++) {
-          const weight = share * (1 - Math.abs(x - nearX)) * (1 - Math.abs(y - nearY));
-          const source = 3 * (nearY * width + nearX);
-          red += weight * rgb[source]!;
-          green += weight * rgb[source + 1]!;
-          blue += weight * rgb[source + 2]!;
-        }
+      for (let i = 0; i < perSide; i++, x += stepX, y += stepY) {
+        if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) continue;
+        const left = x | 0;
+        const top = y | 0;
+        // The weights of the four nearest pixels, by compass point.
+        const south = share * (y - top);
+        const se = south * (x - left);
+        const sw = south - se;
+        const ne = (share - south) * (x - left);
+        const nw = share - south - ne;
+        const n = 3 * (top * width + left);
+        const s = n + 3 * width;
+        red += nw * rgb[n]! + ne * rgb[n + 3]! + sw * rgb[s]! + se * rgb[s + 3]!;
+        green += nw * rgb[n + 1]! + ne * rgb[n + 4]! + sw * rgb[s + 1]! + se * rgb[s + 4]!;
+        blue += nw * rgb[n + 2]! + ne * rgb[n + 5]! + sw * rgb[s + 2]! + se * rgb[s + 5]!;
       }
-      const target = rowStart + Math.floor(column / perSide);
       planes[target]! += red;
       planes[area + target]! += green;
       planes[2 * area + target]! += blue;
@@ -56,9 +61,11 @@ function sample({ rgb, width, height }: Picture, view: View, perSide: number): P
 
 export function toGrey(planes: Planes): Float32Array {
   const area = planes.length / 3;
-  return planes
-    .subarray(0, area)
-    .map((red, i) => 0.299 * red + 0.587 * planes[area + i]! + 0.114 * planes[2 * area + i]!);
+  const grey = new Float32Array(area);
+  for (let i = 0; i < area; i++) {
+    grey[i] = 0.299 * planes[i]! + 0.587 * planes[area + i]! + 0.114 * planes[2 * area + i]!;
+  }
+  return grey;
 }
 
 export function toBgr(planes: Planes): Float32Array {

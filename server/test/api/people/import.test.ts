@@ -60,6 +60,8 @@ const staff = async () => (await company.admin.call(listEmployees)).items;
 
 describe('a list as people save it', () => {
   it.each<[string, string | Buffer]>([
+    ['mixed line ends', `${csv([HEADER])}\n${csv([cells()])}\r\n`],
+    ['number formats', listOf({ cnic: '3,520,212,345,671', phone: '3001234567.00', salary: '150.000,00' })],
     ['commas', csv([HEADER, cells()], ',')],
     ['Unicode text with tabs', Buffer.from(`\ufeff${csv([HEADER, cells()], '\t')}`, 'utf16le')],
     ['a byte-order mark and a sep line', `\ufeffsep=;\r\n${listOf({})}`],
@@ -187,6 +189,8 @@ describe('importing', () => {
     ['code', 'b2', 'Row 2 has the same code'],
     ['location', 'Godown', 'Write one of: Shop'],
     ['salary', '45.000', '"45.000" is not a clear amount'],
+    ['salary', '45,00', 'not a clear amount'],
+    ['salary', '4.50E+04', 'Excel turned this'],
     ['salary', '-5', 'from Rs 0'],
     ['verify', 'yes', 'none, face, voice'],
     ['field worker', 'sometimes', 'yes or no'],

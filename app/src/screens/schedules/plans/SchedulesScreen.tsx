@@ -11,6 +11,7 @@ import { Page } from '../../../components/layout/Page';
 import { Section } from '../../../components/layout/Section';
 import { RecordList } from '../../../components/lists/RecordList';
 import type { Column } from '../../../components/lists/records';
+import { SetupReminder } from '../../../components/people/SetupReminder';
 import { formatDuration } from '../../../i18n/format';
 import { go } from '../../../navigation/go';
 import { shiftIcon } from '../day-look';
@@ -71,6 +72,7 @@ export function SchedulesScreen(): ReactElement {
         />
       }
     >
+      <SetupReminder step="schedule" />
       <QueryView query={schedules}>
         {({ items }) => {
           const active = items.filter(schedule => !schedule.archived);

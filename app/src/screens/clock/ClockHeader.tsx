@@ -1,0 +1,64 @@
+import { summarizeDay } from '@paband/core/attendance/days';
+import { localDate } from '@paband/core/time/dates';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { Touchable } from '../../components/buttons/Touchable';
+import { Avatar } from '../../components/cards/Avatar';
+import { Row } from '../../components/layout/Row';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/texts/Text';
+import { formatDay, formatTimeAt } from '../../i18n/format';
+import { go } from '../../navigation/go';
+import { RADIUS, SPACE } from '../../themes/theme';
+import { CLOCK_STATE_TONES } from '../../themes/tones';
+import type { Moment } from './useStanding';
+
+export const HEADER_HEIGHT = 64;
+const SCRIM_OPACITY = 0.8;
+
+const styles = StyleSheet.create({
+  floating: { end: 0, position: 'absolute', start: 0, top: 0, zIndex: 1 },
+  row: { minHeight: HEADER_HEIGHT, paddingHorizontal: SPACE.md },
+  avatar: { alignItems: 'center', borderRadius: RADIUS.pill, justifyContent: 'center' },
+});
+
+interface Props extends Moment {
+  /** The page has scrolled under it. */
+  solid: boolean;
+  children: ReactNode;
+}
+
+export function ClockHeader({ record, standing, now, solid, children }: Props): ReactElement {
+  const { t } = useTranslation('clock');
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { firstIn, lastOut, open } = summarizeDay(record.calendar, record.sequence, standing.shift.date, now);
+  const times = [
+    firstIn !== null && t('header.in', { time: formatTimeAt(firstIn) }),
+    lastOut !== null && !open && t('header.out', { time: formatTimeAt(lastOut) }),
+  ].filter(Boolean);
+  const ground = { backgroundColor: colors.page, opacity: solid ? 1 : SCRIM_OPACITY };
+
+  return (
+    <View style={[styles.floating, { paddingTop: top }]}>
+      <View style={[StyleSheet.absoluteFill, ground]} />
+      <Row style={styles.row}>
+        <Touchable role="link" aria-label={t('header.profile')} onPress={() => go.to('Profile')} style={styles.avatar}>
+          <Avatar name={record.employee.name} ring={CLOCK_STATE_TONES[standing.state]} />
+        </Touchable>
+        <Stack grow gap="none">
+          <Text variant="heading" heading={1}>
+            {formatDay(localDate(now))}
+          </Text>
+          <Text color="muted" numberOfLines={2}>
+            {times.join(' · ') || record.employee.name}
+          </Text>
+        </Stack>
+        {children}
+      </Row>
+    </View>
+  );
+}

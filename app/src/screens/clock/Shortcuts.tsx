@@ -1,0 +1,27 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ShortcutTile } from '../../components/cards/ShortcutTile';
+import { Grid } from '../../components/layout/Grid';
+import { go } from '../../navigation/go';
+
+const TILES = [
+  ['Timesheet', ClipboardList],
+  ['MyShifts', CalendarDays],
+  ['Leave', TreePalm],
+  ['MyPayslips', ReceiptText],
+] as const;
+
+export function Shortcuts(): ReactElement {
+  const { t } = useTranslation('clock');
+  return (
+    <Grid minWidth={78} gap="sm">
+      {TILES.map(([name, icon]) => (
+        <ShortcutTile key={name} icon={icon} label={t(`tiles.${name}`)} onPress={() => go.to(name)} />
+      ))}
+    </Grid>
+  );
+}
