@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -44,10 +44,31 @@ export function useSchemaForm<Schema extends AnyObjectSchema>(
   const [fields] = useState<SchemaForm<Values>['fields']>(() => new Map());
   const [refusal, setRefusal] = useState<string>();
   const busy = useRef(false);
+  // Only the server can tell that a code is taken, so its word stands until that field is edited.
+  const refusedByServer = useRef(new Map<string, string>());
+  const { subscribe, trigger, setError } = form;
+
+  // After a failed attempt, one field's error may be mended by changing another.
+  useEffect(() => {
+    async function checkAgain(changed: string): Promise<void> {
+      refusedByServer.current.delete(changed);
+      await trigger();
+      refusedByServer.current.forEach((message, name) =>
+        setError(name as Path<Values>, { message }),
+      );
+    }
+    return subscribe({
+      formState: { values: true },
+      callback({ name, isSubmitted }) {
+        if (name && isSubmitted && !busy.current) void checkAgain(name);
+      },
+    });
+  }, [subscribe, trigger, setError]);
 
   function report(error: unknown): void {
     const refused = refusedFields(error);
     const placed = refused.filter(([name]) => fields.has(name));
+    refusedByServer.current = new Map(placed);
     placed.forEach(([name, message], index) =>
       form.setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),
     );
@@ -64,6 +85,7 @@ export function useSchemaForm<Schema extends AnyObjectSchema>(
     if (busy.current) return;
     busy.current = true;
     setRefusal(undefined);
+    refusedByServer.current.clear();
     void form
       .handleSubmit(send)()
       .catch(report)

@@ -1,7 +1,7 @@
 import type { ScheduleEdit } from '@paband/core/api/schedules';
 import { BREAK_DUE_AFTER_MIN, endsNextDay, spanMinutes } from '@paband/core/schedules/hours';
-import { type ReactElement, useEffect, useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/feedback/Banner';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
@@ -27,19 +27,10 @@ export function HoursFields({ form, at }: Props): ReactElement {
   const [breakBeforeSplit, setBreakBeforeSplit] = useState(breakMin);
   const hours = start && end ? { start, end, breakMin } : null;
 
-  const { trigger } = form;
-  const { isSubmitted } = useFormState({ control: form.control });
-
-  // A gap or break that did not fit may be mended by moving any of the times.
-  useEffect(() => {
-    if (isSubmitted) void trigger([`${at}gap`, `${at}breakMin`]);
-  }, [isSubmitted, trigger, at, start, end, gap?.end]);
-
   function split(on: boolean): void {
     if (on) setBreakBeforeSplit(breakMin);
     form.setValue(`${at}gap`, on ? { start: '', end: '' } : null, { shouldDirty: true });
     form.setValue(`${at}breakMin`, on ? 0 : breakBeforeSplit, { shouldDirty: true });
-    form.clearErrors([`${at}gap`, `${at}breakMin`]);
   }
 
   function endHint(): string | undefined {
