@@ -3,6 +3,7 @@ import path from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import { bundleForNode } from './build/bundle';
 import { buildFace } from './build/face';
+import { copyFonts } from './build/fonts';
 import { buildVoice } from './build/voice';
 
 const ROOT = path.resolve(import.meta.dirname, '..');
@@ -17,6 +18,7 @@ await Promise.all([
   }),
   buildFace(outDir),
   buildVoice(outDir),
+  copyFonts(outDir),
   promisify(execFile)('npx', ['vite', 'build', '--emptyOutDir', '--outDir', `${outDir}/web`], {
     cwd: path.join(ROOT, 'app'),
   }),
