@@ -35,7 +35,12 @@ export function ClockHeader({ record, standing, now, solid, children }: Props): 
   const { t } = useTranslation('clock');
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const { firstIn, lastOut, open } = summarizeDay(record.calendar, record.sequence, standing.shift.date, now);
+  const { firstIn, lastOut, open } = summarizeDay(
+    record.calendar,
+    record.sequence,
+    standing.shift.date,
+    now,
+  );
   const times = [
     firstIn !== null && t('header.in', { time: formatTimeAt(firstIn) }),
     lastOut !== null && !open && t('header.out', { time: formatTimeAt(lastOut) }),
@@ -46,7 +51,12 @@ export function ClockHeader({ record, standing, now, solid, children }: Props): 
     <View style={[styles.floating, { paddingTop: top }]}>
       <View style={[StyleSheet.absoluteFill, ground]} />
       <Row style={styles.row}>
-        <Touchable role="link" aria-label={t('header.profile')} onPress={() => go.to('Profile')} style={styles.avatar}>
+        <Touchable
+          role="link"
+          aria-label={t('header.profile')}
+          onPress={() => go.to('Profile')}
+          style={styles.avatar}
+        >
           <Avatar name={record.employee.name} ring={CLOCK_STATE_TONES[standing.state]} />
         </Touchable>
         <Stack grow gap="none">

@@ -15,6 +15,7 @@ import { useLocation } from '../../hooks/useLocation';
 import { useOwnRecord } from '../../hooks/useOwnRecord';
 import { usePermission } from '../../hooks/usePermission';
 import { go } from '../../navigation/go';
+import { unansweredRejections } from '../../services/punching/standing';
 import { syncNow } from '../../services/sync/device-sync';
 import { ClockHeader, HEADER_HEIGHT } from './ClockHeader';
 import { LapseNotice } from './LapseNotice';
@@ -51,7 +52,13 @@ export function ClockScreen(): ReactElement {
   const [scrolled, setScrolled] = useState(false);
 
   if (!moment) {
-    const profile = <HeaderAction icon={CircleUser} label={t('header.profile')} onPress={() => go.to('Profile')} />;
+    const profile = (
+      <HeaderAction
+        icon={CircleUser}
+        label={t('header.profile')}
+        onPress={() => go.to('Profile')}
+      />
+    );
     return (
       <Page actions={profile}>
         <QueryView query={query}>{() => null}</QueryView>
@@ -64,19 +71,33 @@ export function ClockScreen(): ReactElement {
     <Page
       header={
         <ClockHeader {...moment} solid={scrolled}>
-          <PendingPill {...moment} />
+          <PendingPill rejected={unansweredRejections(moment.record, moment.now)} />
         </ClockHeader>
       }
-      hero={<FenceMap fence={location} point={fix} mapEnabled={mapEnabled} height={Math.max(height * MAP_SHARE, top + LEAST_MAP_HEIGHT)} insetTop={top + HEADER_HEIGHT} />}
+      hero={
+        <FenceMap
+          fence={location}
+          point={fix}
+          mapEnabled={mapEnabled}
+          height={Math.max(height * MAP_SHARE, top + LEAST_MAP_HEIGHT)}
+          insetTop={top + HEADER_HEIGHT}
+        />
+      }
       onRefresh={() => Promise.all([syncNow(), query.refetch()])}
       onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
     >
       <QueryView query={query}>{() => <Warnings {...moment} />}</QueryView>
       <LapseNotice {...moment} refreshed={query.isFetched} />
       <StatusCard {...moment}>
-        {problem ? <LocationNotice problem={problem} onRetry={retry} /> : <PlaceRow fix={fix} location={location} />}
+        {problem ? (
+          <LocationNotice problem={problem} onRetry={retry} />
+        ) : (
+          <PlaceRow fix={fix} location={location} />
+        )}
       </StatusCard>
-      {kindsNeeded(employee.verify).map(kind => <MissingPermission key={kind} kind={SENSORS[kind]} />)}
+      {kindsNeeded(employee.verify).map(kind => (
+        <MissingPermission key={kind} kind={SENSORS[kind]} />
+      ))}
       <Shortcuts />
       <PunchSteps record={moment.record} />
     </Page>

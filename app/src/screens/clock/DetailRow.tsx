@@ -17,7 +17,9 @@ export function DetailRow({ icon, title, detail, tone }: Props): ReactElement {
     <Row gap="md">
       <Icon icon={icon} color={tone ?? 'muted'} />
       <Stack grow gap="none">
-        <Text variant="label" color={tone}>{title}</Text>
+        <Text variant="label" color={tone}>
+          {title}
+        </Text>
         <Text color="muted">{detail}</Text>
       </Stack>
     </Row>

@@ -34,7 +34,10 @@ function OtherTime({ stint, closingAt, onFiled }: OtherTimeProps): ReactElement 
   const [tried, setTried] = useState(false);
   const at = time ? instantAfter(stint, time) : null;
   const requests = at === null ? [] : closingAt(at);
-  const fault = at === null ? t('lapse.timeMissing') : t('lapse.timeImpossible', { when: formatDateTimeAt(at) });
+  const fault =
+    at === null
+      ? t('lapse.timeMissing')
+      : t('lapse.timeImpossible', { when: formatDateTimeAt(at) });
   return (
     <>
       <DateTimeBox
@@ -45,7 +48,12 @@ function OtherTime({ stint, closingAt, onFiled }: OtherTimeProps): ReactElement 
         hint={at === null ? undefined : formatDateTimeAt(at)}
         error={tried && requests.length === 0 ? fault : undefined}
       />
-      <Button compact label={t('request.action')} loading={filing} onPress={() => (requests.length > 0 ? file(...requests) : setTried(true))} />
+      <Button
+        compact
+        label={t('request.action')}
+        loading={filing}
+        onPress={() => (requests.length > 0 ? file(...requests) : setTried(true))}
+      />
     </>
   );
 }
@@ -54,7 +62,8 @@ export function LapseDialog({ record, now, stint, onClose }: Props): ReactElemen
   const { t } = useTranslation('clock');
   const { file } = useCorrectionRequest(onClose);
   const [picking, setPicking] = useState(false);
-  const closingAt = (at: Instant): CorrectionRequest[] => closingRequests(record, stint, { at, now, reason: t('lapse.forgotReason') });
+  const closingAt = (at: Instant): CorrectionRequest[] =>
+    closingRequests(record, stint, { at, now, reason: t('lapse.forgotReason') });
   const { endsAt } = shiftOn(record.calendar, stint.workDay);
   const atShiftEnd = closingAt(endsAt);
   const onDuty = stillOnDutyRequests(record, stint, now, t('lapse.onDutyReason'));
@@ -63,14 +72,26 @@ export function LapseDialog({ record, now, stint, onClose }: Props): ReactElemen
   const choices = (
     <>
       {atShiftEnd.length > 0 && (
-        <DialogChoice icon={CalendarCheck} label={t('lapse.shiftEnd')} consequence={t('lapse.shiftEndLeadsTo', { time: formatTimeAt(endsAt) })} onPress={() => file(...atShiftEnd)} />
+        <DialogChoice
+          icon={CalendarCheck}
+          label={t('lapse.shiftEnd')}
+          consequence={t('lapse.shiftEndLeadsTo', { time: formatTimeAt(endsAt) })}
+          onPress={() => file(...atShiftEnd)}
+        />
       )}
-      <DialogChoice icon={Clock} label={t('lapse.otherTime')} consequence={t('lapse.otherTimeLeadsTo')} onPress={() => setPicking(true)} />
+      <DialogChoice
+        icon={Clock}
+        label={t('lapse.otherTime')}
+        consequence={t('lapse.otherTimeLeadsTo')}
+        onPress={() => setPicking(true)}
+      />
       {onDuty.length > 0 && (
         <DialogChoice
           icon={Briefcase}
           label={t('lapse.onDuty')}
-          consequence={move ? t('lapse.moveLeadsTo', { day: formatDay(move.date) }) : t('lapse.onDutyLeadsTo')}
+          consequence={
+            move ? t('lapse.moveLeadsTo', { day: formatDay(move.date) }) : t('lapse.onDutyLeadsTo')
+          }
           onPress={() => file(...onDuty)}
         />
       )}
@@ -78,7 +99,12 @@ export function LapseDialog({ record, now, stint, onClose }: Props): ReactElemen
   );
 
   return (
-    <Dialog open title={t('lapse.title')} message={t('lapse.message', { when: formatDateTimeAt(stint.inAt) })} onClose={onClose}>
+    <Dialog
+      open
+      title={t('lapse.title')}
+      message={t('lapse.message', { when: formatDateTimeAt(stint.inAt) })}
+      onClose={onClose}
+    >
       {picking ? <OtherTime stint={stint} closingAt={closingAt} onFiled={onClose} /> : choices}
       <Button variant="link" label={t('lapse.later')} onPress={onClose} />
     </Dialog>

@@ -9,13 +9,17 @@ import { LapseDialog } from './LapseDialog';
 import type { Moment } from './useStanding';
 
 /** Asks by itself until the person punches again, and after that only from its banner. */
-export function LapseNotice({ refreshed, ...moment }: Moment & { refreshed: boolean }): ReactElement | null {
+export function LapseNotice({
+  refreshed,
+  ...moment
+}: Moment & { refreshed: boolean }): ReactElement | null {
   const { t } = useTranslation('clock');
   const focused = useIsFocused();
   const idle = usePunchFlow(({ step }) => step.name === 'idle');
   const [choice, setChoice] = useState<{ inId: string; open: boolean }>();
   const { lapsedStint: stint, lastPunch } = moment.standing;
-  if (!stint || moment.record.lockedRanges.some(range => isWithin(stint.workDay, range))) return null;
+  if (!stint || moment.record.lockedRanges.some(range => isWithin(stint.workDay, range)))
+    return null;
 
   const { inId } = stint;
   const asksItself = refreshed && !!lastPunch && lastPunch.at < stint.lapsesAt;
@@ -28,7 +32,14 @@ export function LapseNotice({ refreshed, ...moment }: Moment & { refreshed: bool
         message={t('lapse.banner')}
         action={{ label: t('lapse.fix'), onPress: () => setChoice({ inId, open: true }) }}
       />
-      {open && focused && idle && <LapseDialog key={inId} {...moment} stint={stint} onClose={() => setChoice({ inId, open: false })} />}
+      {open && focused && idle && (
+        <LapseDialog
+          key={inId}
+          {...moment}
+          stint={stint}
+          onClose={() => setChoice({ inId, open: false })}
+        />
+      )}
     </>
   );
 }

@@ -12,7 +12,12 @@ import { LocationNotice } from '../../components/permissions/LocationNotice';
 import { formatDistance, formatTimeAt } from '../../i18n/format';
 import type { Obstacle } from '../../services/punching/obstacle';
 import type { OwnRecord } from '../../services/punching/own-record';
-import { abandonPunch, retryPunch, saveAnyway, trueTimeOf } from '../../services/punching/punch-flow';
+import {
+  abandonPunch,
+  retryPunch,
+  saveAnyway,
+  trueTimeOf,
+} from '../../services/punching/punch-flow';
 import type { PunchDraft } from '../../services/queue/entries';
 import { useCorrectionRequest } from './useCorrectionRequest';
 
@@ -44,19 +49,34 @@ export function ObstacleDialog({ record, draft, obstacle }: Props): ReactElement
   }
 
   return (
-    <Dialog open title={t(`obstacle.${reason}.title`)} message={t(passable ? 'obstacle.passable' : `obstacle.${reason}.message`, figures)} onClose={abandonPunch}>
+    <Dialog
+      open
+      title={t(`obstacle.${reason}.title`)}
+      message={t(passable ? 'obstacle.passable' : `obstacle.${reason}.message`, figures)}
+      onClose={abandonPunch}
+    >
       {problem ? (
         <LocationNotice problem={problem} onRetry={retryPunch} />
       ) : (
-        obstacle.accuracyM !== undefined && <Button compact icon={RotateCw} label={t('common:action.retry')} onPress={retryPunch} />
+        obstacle.accuracyM !== undefined && (
+          <Button compact icon={RotateCw} label={t('common:action.retry')} onPress={retryPunch} />
+        )
       )}
       {passable ? (
-        <DialogChoice icon={Flag} label={t('obstacle.save')} consequence={t('obstacle.saveLeadsTo')} onPress={saveAnyway} />
+        <DialogChoice
+          icon={Flag}
+          label={t('obstacle.save')}
+          consequence={t('obstacle.saveLeadsTo')}
+          onPress={saveAnyway}
+        />
       ) : (
         <DialogChoice
           icon={Send}
           label={t('request.action')}
-          consequence={t('request.leadsTo', { type: t(`common:punchType.${type}`), time: formatTimeAt(at) })}
+          consequence={t('request.leadsTo', {
+            type: t(`common:punchType.${type}`),
+            time: formatTimeAt(at),
+          })}
           onPress={request}
         />
       )}

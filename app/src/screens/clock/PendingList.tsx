@@ -37,7 +37,11 @@ function Item({ type, at, why, tone, children }: ItemProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card stripe={tone} padding="md">
-      <DetailRow icon={PUNCH_ICONS[type]} title={`${t(`punchType.${type}`)} · ${formatDateTimeAt(at)}`} detail={why} />
+      <DetailRow
+        icon={PUNCH_ICONS[type]}
+        title={`${t(`punchType.${type}`)} · ${formatDateTimeAt(at)}`}
+        detail={why}
+      />
       {children}
     </Card>
   );
@@ -49,21 +53,37 @@ function WaitingItem({ entry }: { entry: QueueEntry }): ReactElement {
     const { requestedType, requestedAt } = entry.request;
     return <Item tone="warning" type={requestedType} at={requestedAt} why={t('pending.request')} />;
   }
-  const { punch, trouble, result } = entry;
+  const { punch, trouble, result, name } = entry;
   const why = trouble ? inWords(trouble) : t(result ? 'pending.unchecked' : 'pending.unsent');
-  return <Item tone="warning" type={punch.type} at={punch.at} why={why} />;
+  return (
+    <Item tone="warning" type={punch.type} at={punch.at} why={name ? `${name} · ${why}` : why} />
+  );
 }
 
 function RejectedItem({ id, type, at, workDay, reason }: Punch): ReactElement {
   const { t } = useTranslation('clock');
-  const unstored = useQueue(({ entries }) => entries.some(entry => entry.id === id && isTurnedAway(entry)));
+  const unstored = useQueue(({ entries }) =>
+    entries.some(entry => entry.id === id && isTurnedAway(entry)),
+  );
   const { file, filing } = useCorrectionRequest(() => unstored && dismiss(id));
   const why = t('result.rejectedTitle', { reason: inWords(reason ?? 'invalid') });
-  const request = { date: workDay, requestedType: type, requestedAt: at, reason: why, replacesPunchId: unstored ? null : id };
+  const request = {
+    date: workDay,
+    requestedType: type,
+    requestedAt: at,
+    reason: why,
+    replacesPunchId: unstored ? null : id,
+  };
   return (
     <Item tone="danger" type={type} at={at} why={why}>
       {reason !== 'period_locked' && (
-        <Button compact variant="secondary" label={t('request.action')} loading={filing} onPress={() => file(request)} />
+        <Button
+          compact
+          variant="secondary"
+          label={t('request.action')}
+          loading={filing}
+          onPress={() => file(request)}
+        />
       )}
     </Item>
   );
@@ -74,7 +94,12 @@ function RefusedItem({ id, request, refusal }: CorrectionEntry): ReactElement {
   const why = t('pending.refused', { reason: refusalText(refusal && new ApiError(refusal)) });
   return (
     <Item tone="danger" type={request.requestedType} at={request.requestedAt} why={why}>
-      <Button compact variant="secondary" label={t('pending.dismiss')} onPress={() => dismiss(id)} />
+      <Button
+        compact
+        variant="secondary"
+        label={t('pending.dismiss')}
+        onPress={() => dismiss(id)}
+      />
     </Item>
   );
 }
@@ -90,22 +115,37 @@ export function PendingList({ waiting, rejected, refused, unreadable }: Props): 
   const { t } = useTranslation('clock');
   const { sending, failure } = useSyncStatus();
   const turnedDown = rejected.length + refused.length;
-  if (waiting.length + turnedDown + unreadable === 0) return <EmptyState icon={CircleCheck} title={t('pending.none')} />;
+  if (waiting.length + turnedDown + unreadable === 0)
+    return <EmptyState icon={CircleCheck} title={t('pending.none')} />;
 
   return (
     <>
-      {unreadable > 0 && <Banner tone="warning" message={t('pending.unreadable', { count: unreadable })} />}
+      {unreadable > 0 && (
+        <Banner tone="warning" message={t('pending.unreadable', { count: unreadable })} />
+      )}
       {waiting.length > 0 && (
         <Section title={t('pending.waiting')} hint={t('pending.safe')}>
           {!!failure && <Banner tone="warning" message={errorText(failure)} />}
-          {waiting.map(entry => <WaitingItem key={entry.id} entry={entry} />)}
-          <Button compact icon={RotateCw} label={t('pending.send')} loading={sending} onPress={() => void syncNow()} />
+          {waiting.map(entry => (
+            <WaitingItem key={entry.id} entry={entry} />
+          ))}
+          <Button
+            compact
+            icon={RotateCw}
+            label={t('pending.send')}
+            loading={sending}
+            onPress={() => void syncNow()}
+          />
         </Section>
       )}
       {turnedDown > 0 && (
         <Section title={t('pending.rejected')}>
-          {rejected.map(punch => <RejectedItem key={punch.id} {...punch} />)}
-          {refused.map(entry => <RefusedItem key={entry.id} {...entry} />)}
+          {rejected.map(punch => (
+            <RejectedItem key={punch.id} {...punch} />
+          ))}
+          {refused.map(entry => (
+            <RefusedItem key={entry.id} {...entry} />
+          ))}
         </Section>
       )}
     </>

@@ -11,7 +11,8 @@ import { DetailRow } from './DetailRow';
 
 export function PlaceRow({ fix, location }: { fix?: Fix; location: WorkLocation }): ReactElement {
   const { t } = useTranslation('clock');
-  if (!fix) return <DetailRow icon={LocateFixed} title={t('place.searching')} detail={location.name} />;
+  if (!fix)
+    return <DetailRow icon={LocateFixed} title={t('place.searching')} detail={location.name} />;
 
   const { blocked, distanceM } = judgePhonePlace(fix, location, false);
   return (
@@ -19,7 +20,10 @@ export function PlaceRow({ fix, location }: { fix?: Fix; location: WorkLocation 
       icon={blocked ? MapPinX : MapPinCheck}
       tone={blocked ? 'warning' : 'success'}
       title={t(`place.${blocked ?? 'inside'}`, { name: location.name })}
-      detail={t('place.detail', { distance: formatDistance(distanceM ?? 0), accuracy: formatDistance(fix.accuracyM) })}
+      detail={t('place.detail', {
+        distance: formatDistance(distanceM ?? 0),
+        accuracy: formatDistance(fix.accuracyM),
+      })}
     />
   );
 }

@@ -13,7 +13,13 @@ import { PUNCH_ICONS } from './punch-icons';
 import { useStanding } from './useStanding';
 
 const styles = StyleSheet.create({
-  ring: { borderRadius: RADIUS.pill, borderWidth: 1, height: SIZE.disc, padding: 2, width: SIZE.disc },
+  ring: {
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    height: SIZE.disc,
+    padding: 2,
+    width: SIZE.disc,
+  },
   face: { alignItems: 'center', borderRadius: RADIUS.pill, flex: 1, justifyContent: 'center' },
 });
 
@@ -32,10 +38,25 @@ export function PunchDisc(): ReactElement {
   }
 
   return (
-    <Touchable aria-busy={working} disabled={!next || step.name !== 'idle'} onPress={punch} style={[styles.ring, { borderColor: fill }]}>
+    <Touchable
+      aria-busy={working}
+      disabled={!next || step.name !== 'idle'}
+      onPress={punch}
+      style={[styles.ring, { borderColor: fill }]}
+    >
       <View style={[styles.face, { backgroundColor: fill }]}>
-        {working ? <ActivityIndicator aria-hidden color={colors.onAccent} /> : <Icon icon={PUNCH_ICONS[type]} color="onAccent" />}
-        <Text variant="caption" weight="bold" color="onAccent" align="center" allowFontScaling={false}>
+        {working ? (
+          <ActivityIndicator aria-hidden color={colors.onAccent} />
+        ) : (
+          <Icon icon={PUNCH_ICONS[type]} color="onAccent" />
+        )}
+        <Text
+          variant="caption"
+          weight="bold"
+          color="onAccent"
+          align="center"
+          allowFontScaling={false}
+        >
           {t(`punch.${type}`)}
         </Text>
       </View>

@@ -11,15 +11,27 @@ import { ObstacleDialog } from './ObstacleDialog';
 export function PunchSteps({ record }: { record: OwnRecord }): ReactElement | null {
   const { t } = useTranslation('clock');
   const step = usePunchFlow(flow => flow.step);
-  if (step.name === 'stopped') return <ObstacleDialog record={record} draft={step.draft} obstacle={step.obstacle} />;
+  if (step.name === 'stopped')
+    return <ObstacleDialog record={record} draft={step.draft} obstacle={step.obstacle} />;
   if (step.name !== 'verifying') return null;
 
   const { draft, verify } = step;
   const title = t(`punch.${draft.punch.type}`);
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent supportedOrientations={['portrait', 'landscape']} aria-label={title} onRequestClose={abandonPunch}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={abandonPunch}
+    >
       <SafeAreaProvider>
-        <PunchCapture draft={draft} verify={verify} title={title} onDone={outcome => finishPunch(draft, outcome)} />
+        <PunchCapture
+          draft={draft}
+          verify={verify}
+          title={title}
+          onDone={outcome => finishPunch(draft, outcome)}
+        />
       </SafeAreaProvider>
     </Modal>
   );

@@ -17,5 +17,14 @@ export function ReminderToggle(): ReactElement {
     }, toast.failure);
   }
 
-  return <Toggle inList kind="switch" icon={Bell} label={t('reminder.switch')} value={wanted} onChange={choose} />;
+  return (
+    <Toggle
+      inList
+      kind="switch"
+      icon={Bell}
+      label={t('reminder.switch')}
+      value={wanted}
+      onChange={choose}
+    />
+  );
 }

@@ -20,7 +20,12 @@ export function Shortcuts(): ReactElement {
   return (
     <Grid minWidth={78} gap="sm">
       {TILES.map(([name, icon]) => (
-        <ShortcutTile key={name} icon={icon} label={t(`tiles.${name}`)} onPress={() => go.to(name)} />
+        <ShortcutTile
+          key={name}
+          icon={icon}
+          label={t(`tiles.${name}`)}
+          onPress={() => go.to(name)}
+        />
       ))}
     </Grid>
   );

@@ -25,7 +25,9 @@ function ShiftRow({ record, standing, now }: Moment): ReactElement {
   const { date, hours } = standing.shift;
   const { kind } = rosterEntry(record.calendar, date);
   const { start, end, gap } = hours;
-  const times = gap ? `${formatTimeRange(start, gap.start)} · ${formatTimeRange(gap.end, end)}` : formatTimeRange(start, end);
+  const times = gap
+    ? `${formatTimeRange(start, gap.start)} · ${formatTimeRange(gap.end, end)}`
+    : formatTimeRange(start, end);
   return (
     <DetailRow
       icon={CalendarClock}
@@ -39,7 +41,8 @@ function PunchButton({ type, main }: { type: PunchType; main?: boolean }): React
   const { t } = useTranslation('clock');
   const wide = useWide();
   const step = usePunchFlow(flow => flow.step);
-  const working = (step.name === 'locating' || step.name === 'saving') && step.draft.punch.type === type;
+  const working =
+    (step.name === 'locating' || step.name === 'saving') && step.draft.punch.type === type;
 
   function punch(): void {
     if (!startPunch(type)) toast.warning(t('state.notInTitle'), t('state.notIn'));
@@ -60,7 +63,10 @@ function PunchButton({ type, main }: { type: PunchType; main?: boolean }): React
   );
 }
 
-export function StatusCard({ children, ...moment }: Moment & { children: ReactNode }): ReactElement {
+export function StatusCard({
+  children,
+  ...moment
+}: Moment & { children: ReactNode }): ReactElement {
   const { t } = useTranslation(['clock', 'common']);
   const wide = useWide();
   const online = useOnline();
@@ -77,8 +83,12 @@ export function StatusCard({ children, ...moment }: Moment & { children: ReactNo
           </Text>
         </Stack>
         <Stack grow gap="none">
-          <Text color="muted" align="end">{t('common:term.worked')}</Text>
-          <Text variant="welcome" align="end">{formatDuration(runningMin)}</Text>
+          <Text color="muted" align="end">
+            {t('common:term.worked')}
+          </Text>
+          <Text variant="welcome" align="end">
+            {formatDuration(runningMin)}
+          </Text>
         </Stack>
       </Row>
       <Divider />
@@ -90,7 +100,9 @@ export function StatusCard({ children, ...moment }: Moment & { children: ReactNo
           {state !== 'on_break' && <PunchButton type="break_start" />}
         </Row>
       )}
-      {state === 'out' && !online && <Button variant="link" label={t('state.alreadyIn')} onPress={sayAlreadyIn} />}
+      {state === 'out' && !online && (
+        <Button variant="link" label={t('state.alreadyIn')} onPress={sayAlreadyIn} />
+      )}
     </Card>
   );
 }

@@ -19,10 +19,13 @@ function UnsentWarning(): ReactElement | null {
   const { t } = useTranslation('clock');
   const entries = useQueue(queue => queue.entries);
   // One with a result has arrived, which is all that the limit asks.
-  const ages = entries.map(entry => (entry.kind === 'punch' && !entry.result ? msSinceTap(entry, deviceClocks) : 0));
+  const ages = entries.map(entry =>
+    entry.kind === 'punch' && !entry.result ? msSinceTap(entry, deviceClocks) : 0,
+  );
   const oldest = Math.max(0, ...ages);
   if (oldest < WARN_AFTER) return null;
-  if (oldest > MAX_PUNCH_AGE) return <Banner tone="danger" title={t('unsent.title')} message={t('unsent.late')} />;
+  if (oldest > MAX_PUNCH_AGE)
+    return <Banner tone="danger" title={t('unsent.title')} message={t('unsent.late')} />;
   const count = Math.max(1, Math.floor((MAX_PUNCH_AGE - oldest) / HOUR));
   return <Banner tone="warning" title={t('unsent.title')} message={t('unsent.soon', { count })} />;
 }
@@ -38,7 +41,13 @@ export function Warnings({ record, standing }: Moment): ReactElement {
         <Banner tone="danger" title={t('wrongClock.title')} message={t('wrongClock.message')} />
       )}
       <UnsentWarning />
-      {fault && <Banner tone="warning" title={t(`obstacle.${fault}.title`)} message={t(`obstacle.${fault}.message`)} />}
+      {fault && (
+        <Banner
+          tone="warning"
+          title={t(`obstacle.${fault}.title`)}
+          message={t(`obstacle.${fault}.message`)}
+        />
+      )}
       {standing.restsOn && (
         <Banner
           tone="warning"

@@ -21,7 +21,9 @@ function expectedFlags({ punch }: PunchDraft): PunchFlag[] {
 /** A hint of spoofing is for the manager: it would teach a cheat, and alarm an honest worker. */
 function withFlags(message: string, flags: PunchFlag[]): string {
   const flag = flags.find(each => each !== 'possible_spoof');
-  return flag ? `${message} ${t('result.flagged', { flag: i18n.t(`punchFlag.${flag}`) })}` : message;
+  return flag
+    ? `${message} ${t('result.flagged', { flag: i18n.t(`punchFlag.${flag}`) })}`
+    : message;
 }
 
 function awaitsApproval({ punch }: PunchDraft): boolean {

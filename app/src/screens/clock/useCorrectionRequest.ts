@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/feedback/toast';
 import { errorText } from '../../i18n/error-text';
 import { ApiError } from '../../services/api/api-error';
-import { submitCorrection, type CorrectionRequest } from '../../services/punching/submit-correction';
+import {
+  submitCorrection,
+  type CorrectionRequest,
+} from '../../services/punching/submit-correction';
 
 /** With no form to mark, a 422's message about its field says more than its heading. */
 export function refusalText(error: unknown): string {
@@ -12,7 +15,10 @@ export function refusalText(error: unknown): string {
 }
 
 /** Files ready-made requests with one tap, and says how it went. */
-export function useCorrectionRequest(onFiled?: () => void): { filing: boolean; file: (...requests: CorrectionRequest[]) => void } {
+export function useCorrectionRequest(onFiled?: () => void): {
+  filing: boolean;
+  file: (...requests: CorrectionRequest[]) => void;
+} {
   const { t } = useTranslation('clock');
   const [filing, setFiling] = useState(false);
   const busy = useRef(false);

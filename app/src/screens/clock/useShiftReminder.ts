@@ -15,7 +15,8 @@ export function useShiftReminder(owner: string, standing: Standing | undefined):
   const { t } = useTranslation('clock');
   const wanted = useReminderChoices(choices => choices[owner]);
   const known = wanted !== undefined && !!standing;
-  const atMs = wanted && standing && standing.state !== 'out' ? standing.shift.endsAt + AFTER_SHIFT_END : null;
+  const atMs =
+    wanted && standing && standing.state !== 'out' ? standing.shift.endsAt + AFTER_SHIFT_END : null;
 
   useEffect(() => {
     restoreReminderChoice(owner).catch(toast.failure);
@@ -26,6 +27,8 @@ export function useShiftReminder(owner: string, standing: Standing | undefined):
   useEffect(() => {
     if (!known) return;
     const words = { title: t('reminder.title'), body: t('reminder.body') };
-    (atMs === null ? reminders.cancel(ID) : reminders.schedule({ id: ID, atMs, ...words })).catch(toast.failure);
+    (atMs === null ? reminders.cancel(ID) : reminders.schedule({ id: ID, atMs, ...words })).catch(
+      toast.failure,
+    );
   }, [known, atMs, t]);
 }

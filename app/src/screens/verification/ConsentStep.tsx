@@ -27,13 +27,23 @@ export function ConsentStep({ name, kind, onAgreed }: Props): ReactElement {
     <>
       <Section title={t('consent.title')} hint={t('consent.hint', { name })}>
         <ListCard>
-          <ListRow icon={kind === 'face' ? ScanFace : Mic} title={t('consent.takenTitle')} subtitle={t(`${kind}.taken`)} />
+          <ListRow
+            icon={kind === 'face' ? ScanFace : Mic}
+            title={t('consent.takenTitle')}
+            subtitle={t(`${kind}.taken`)}
+          />
           <ListRow icon={Lock} title={t('consent.keptTitle')} subtitle={t('consent.kept')} />
           <ListRow icon={Eye} title={t('consent.seenTitle')} subtitle={t(`${kind}.seen`)} />
           <ListRow icon={Undo2} title={t('consent.endTitle')} subtitle={t('consent.end')} />
         </ListCard>
       </Section>
-      <Toggle kind="checkbox" label={t('consent.agrees', { name })} value={agreed} onChange={setAgreed} error={tried && !agreed ? inWords('consent_required') : undefined} />
+      <Toggle
+        kind="checkbox"
+        label={t('consent.agrees', { name })}
+        value={agreed}
+        onChange={setAgreed}
+        error={tried && !agreed ? inWords('consent_required') : undefined}
+      />
       <Button label={t(`${kind}.start`)} onPress={agreed ? onAgreed : () => setTried(true)} />
     </>
   );

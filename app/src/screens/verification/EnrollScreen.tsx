@@ -24,7 +24,10 @@ export function EnrollScreen({ id, kind: named }: ScreenParams['Enroll']): React
   const kind = named === 'voice' ? 'voice' : 'face';
   const employee = useApiQuery(getEmployee, { params: { id } });
   const [agreed, setAgreed] = useState(false);
-  const { slots, taking, setTaking, keep, send, sending, failure, enrollment } = useEnrollment(id, kind);
+  const { slots, taking, setTaking, keep, send, sending, failure, enrollment } = useEnrollment(
+    id,
+    kind,
+  );
   const firstNeeded = slots.findIndex(needsTaking);
   const Capture = kind === 'face' ? FaceCapture : VoiceCapture;
 
@@ -40,7 +43,14 @@ export function EnrollScreen({ id, kind: named }: ScreenParams['Enroll']): React
       <Section title={t(`${kind}.review`)} hint={t('samples.keepsOld')}>
         {slots.some(({ hint }) => hint) && <Banner tone="danger" message={t('samples.refused')} />}
         {slots.map((slot, index) => (
-          <SampleCard key={index} {...slot} kind={kind} number={index + 1} disabled={sending} onTake={() => setTaking(index)} />
+          <SampleCard
+            key={index}
+            {...slot}
+            kind={kind}
+            number={index + 1}
+            disabled={sending}
+            onTake={() => setTaking(index)}
+          />
         ))}
         {failure && <Banner tone="danger" message={errorText(failure)} />}
         {firstNeeded < 0 ? (
@@ -54,7 +64,10 @@ export function EnrollScreen({ id, kind: named }: ScreenParams['Enroll']): React
 
   return (
     <>
-      <LeaveGuard unsaved={!enrollment && slots.some(({ sample }) => sample)} isSaving={() => sending} />
+      <LeaveGuard
+        unsaved={!enrollment && slots.some(({ sample }) => sample)}
+        isSaving={() => sending}
+      />
       {taking === null ? (
         <Page width="narrow" title={t(`${kind}.title`)} subtitle={employee.data?.name}>
           <QueryView query={employee}>{step}</QueryView>
@@ -62,7 +75,11 @@ export function EnrollScreen({ id, kind: named }: ScreenParams['Enroll']): React
       ) : (
         <Capture
           mode="manual"
-          title={t(`${kind}.step`, { number: taking + 1, total: ENROLLMENT_SAMPLES, pose: t(`${kind}.poses`, { returnObjects: true })[taking] })}
+          title={t(`${kind}.step`, {
+            number: taking + 1,
+            total: ENROLLMENT_SAMPLES,
+            pose: t(`${kind}.poses`, { returnObjects: true })[taking],
+          })}
           hint={slots[taking]?.hint}
           onCapture={keep}
           onCancel={() => setTaking(null)}

@@ -10,7 +10,13 @@ import { ListCard } from '../../components/lists/ListCard';
 import { ListRow } from '../../components/lists/ListRow';
 import { go } from '../../navigation/go';
 
-export function EnrolledStep({ name, enrollment }: { name: string; enrollment: Enrollment }): ReactElement {
+export function EnrolledStep({
+  name,
+  enrollment,
+}: {
+  name: string;
+  enrollment: Enrollment;
+}): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const { kind, possibleDoubles } = enrollment;
   return (
@@ -21,7 +27,13 @@ export function EnrolledStep({ name, enrollment }: { name: string; enrollment: E
           <Banner tone="warning" title={t('doubles.title')} message={t('doubles.message')} />
           <ListCard>
             {possibleDoubles.map(double => (
-              <ListRow key={double.employeeId} role="link" leading={<Avatar name={double.name} />} title={double.name} onPress={() => go.to('Employee', { id: double.employeeId })} />
+              <ListRow
+                key={double.employeeId}
+                role="link"
+                leading={<Avatar name={double.name} />}
+                title={double.name}
+                onPress={() => go.to('Employee', { id: double.employeeId })}
+              />
             ))}
           </ListCard>
         </>

@@ -38,15 +38,31 @@ export function SampleCard({ kind, number, sample, hint, disabled, onTake }: Pro
         {photo ? (
           <Image aria-hidden source={photo} style={THUMBNAIL} />
         ) : (
-          <Stack align="center" justify="center" style={[THUMBNAIL, { backgroundColor: colors.avatar }]}>
-            <Icon icon={kind === 'face' ? Camera : AudioLines} size={28} color={sample ? 'success' : 'muted'} />
+          <Stack
+            align="center"
+            justify="center"
+            style={[THUMBNAIL, { backgroundColor: colors.avatar }]}
+          >
+            <Icon
+              icon={kind === 'face' ? Camera : AudioLines}
+              size={28}
+              color={sample ? 'success' : 'muted'}
+            />
           </Stack>
         )}
         <Stack grow gap="none">
           <Text variant="label">{name}</Text>
-          <Text color={hint ? 'danger' : 'muted'}>{hint ? t(`hint.${hint}`) : t(`samples.${state}`)}</Text>
+          <Text color={hint ? 'danger' : 'muted'}>
+            {hint ? t(`hint.${hint}`) : t(`samples.${state}`)}
+          </Text>
         </Stack>
-        <Button variant="link" label={action} spokenLabel={`${action}: ${name}`} disabled={disabled} onPress={onTake} />
+        <Button
+          variant="link"
+          label={action}
+          spokenLabel={`${action}: ${name}`}
+          disabled={disabled}
+          onPress={onTake}
+        />
       </Row>
     </Card>
   );

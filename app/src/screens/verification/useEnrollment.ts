@@ -36,7 +36,9 @@ export function needsTaking({ sample, hint }: Slot): boolean {
 }
 
 export function useEnrollment(id: string, kind: BiometricKind): Enrolling {
-  const [slots, setSlots] = useState<Slot[]>(() => Array.from({ length: ENROLLMENT_SAMPLES }, () => ({})));
+  const [slots, setSlots] = useState<Slot[]>(() =>
+    Array.from({ length: ENROLLMENT_SAMPLES }, () => ({})),
+  );
   const [taking, setTaking] = useState<number | null>(null);
   const { mutate, isPending, error, data } = useApiMutation(enroll);
 
@@ -54,7 +56,10 @@ export function useEnrollment(id: string, kind: BiometricKind): Enrolling {
 
   function send(): void {
     const samples = slots.flatMap(({ sample }) => (sample ? [['sample', sample] as const] : []));
-    mutate({ params: { id, kind }, form: [['consent', 'true'], ...samples], timeoutMs: UPLOAD_TIME }, { onError: markRefused });
+    mutate(
+      { params: { id, kind }, form: [['consent', 'true'], ...samples], timeoutMs: UPLOAD_TIME },
+      { onError: markRefused },
+    );
   }
 
   const failure = hintsIn(error) ? null : error;

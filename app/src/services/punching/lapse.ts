@@ -1,7 +1,15 @@
 import type { Stint } from '@paband/core/attendance/stints';
 import { canPin, shiftClaiming } from '@paband/core/attendance/work-day';
 import { shiftOn } from '@paband/core/schedules/shifts';
-import { DAY, instantAt, localDate, MINUTE, toIso, type Instant, type LocalTime } from '@paband/core/time/dates';
+import {
+  DAY,
+  instantAt,
+  localDate,
+  MINUTE,
+  toIso,
+  type Instant,
+  type LocalTime,
+} from '@paband/core/time/dates';
 import type { OwnRecord } from './own-record';
 import type { CorrectionRequest } from './submit-correction';
 
@@ -17,9 +25,15 @@ export function instantAfter(stint: Stint, time: LocalTime): Instant {
 }
 
 /** The requests that end a lapsed stint at `at`. None when it cannot have ended then. */
-export function closingRequests({ calendar, sequence }: OwnRecord, stint: Stint, { at, now, reason }: { at: Instant; now: Instant; reason: string }): CorrectionRequest[] {
+export function closingRequests(
+  { calendar, sequence }: OwnRecord,
+  stint: Stint,
+  { at, now, reason }: { at: Instant; now: Instant; reason: string },
+): CorrectionRequest[] {
   const date = stint.workDay;
-  const overrun = sequence.some(next => next.type === 'in' && next.at >= stint.lapsesAt && next.at < at);
+  const overrun = sequence.some(
+    next => next.type === 'in' && next.at >= stint.lapsesAt && next.at < at,
+  );
   if (at <= lastPunchAt(stint) || at > now || overrun || !canPin(calendar, date, at)) return [];
 
   const out = { date, reason, requestedType: 'out', requestedAt: toIso(at) } as const;
@@ -30,14 +44,30 @@ export function closingRequests({ calendar, sequence }: OwnRecord, stint: Stint,
 }
 
 /** An early arrival that the shift before claimed moves to this one. Any other stint ends now. */
-export function stillOnDutyRequests(record: OwnRecord, stint: Stint, now: Instant, reason: string): CorrectionRequest[] {
+export function stillOnDutyRequests(
+  record: OwnRecord,
+  stint: Stint,
+  now: Instant,
+  reason: string,
+): CorrectionRequest[] {
   const { calendar, punches } = record;
   const closing = closingRequests(record, stint, { at: now, now, reason });
   const { startsAt, endsAt } = shiftOn(calendar, stint.workDay);
   const { date } = shiftClaiming(calendar, now);
   const cameForThisShift =
-    stint.inAt > (startsAt + endsAt) / 2 && date > stint.workDay && canPin(calendar, date, stint.inAt);
-  const movable = closing.length > 0 && cameForThisShift && punches.some(({ id }) => id === stint.inId);
+    stint.inAt > (startsAt + endsAt) / 2 &&
+    date > stint.workDay &&
+    canPin(calendar, date, stint.inAt);
+  const movable =
+    closing.length > 0 && cameForThisShift && punches.some(({ id }) => id === stint.inId);
   if (!movable) return closing;
-  return [{ date, reason, requestedType: 'in', requestedAt: toIso(stint.inAt), replacesPunchId: stint.inId }];
+  return [
+    {
+      date,
+      reason,
+      requestedType: 'in',
+      requestedAt: toIso(stint.inAt),
+      replacesPunchId: stint.inId,
+    },
+  ];
 }

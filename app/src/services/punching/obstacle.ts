@@ -17,17 +17,29 @@ export interface Obstacle {
   passable?: boolean;
 }
 
-export function accountFault({ employee, browserPunches }: ClockFacts, platform: DevicePlatform): AccountFault | null {
+export function accountFault(
+  { employee, browserPunches }: ClockFacts,
+  platform: DevicePlatform,
+): AccountFault | null {
   if (platform === 'web' && !browserPunches) return 'browser_not_allowed';
   const enrolled = kindsNeeded(employee.verify).every(kind => employee.enrolled.includes(kind));
   return enrolled ? null : 'not_enrolled';
 }
 
-export function placeObstacle({ employee, location }: ClockFacts, { fix, problem }: FixOutcome, retried: boolean): Obstacle | null {
-  const { blocked, flags, outsideByM } = judgePhonePlace(fix ?? null, location, employee.fieldWorker);
+export function placeObstacle(
+  { employee, location }: ClockFacts,
+  { fix, problem }: FixOutcome,
+  retried: boolean,
+): Obstacle | null {
+  const { blocked, flags, outsideByM } = judgePhonePlace(
+    fix ?? null,
+    location,
+    employee.fieldWorker,
+  );
   const details = { problem, outsideByM, accuracyM: fix?.accuracyM };
   if (blocked) return { reason: blocked, ...details };
-  if (flags.includes('low_accuracy')) return { reason: 'low_accuracy', ...details, passable: retried };
+  if (flags.includes('low_accuracy'))
+    return { reason: 'low_accuracy', ...details, passable: retried };
   // They may never have been asked.
   return problem === 'denied' ? { reason: 'no_location', ...details, passable: true } : null;
 }

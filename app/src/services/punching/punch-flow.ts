@@ -82,9 +82,15 @@ async function verifyAndSave(draft: PunchDraft): Promise<void> {
 }
 
 /** Nobody is turned away on old facts while the server can say whether they still hold. */
-async function onFreshFacts<Fault>(record: OwnRecord, find: (facts: OwnRecord) => Fault | null): Promise<Fault | null> {
+async function onFreshFacts<Fault>(
+  record: OwnRecord,
+  find: (facts: OwnRecord) => Fault | null,
+): Promise<Fault | null> {
   if (!find(record)) return null;
-  await waitAtMost(WAIT_FOR_ANSWER, refreshFacts(currentOwner()).catch(() => undefined));
+  await waitAtMost(
+    WAIT_FOR_ANSWER,
+    refreshFacts(currentOwner()).catch(() => undefined),
+  );
   return find(currentRecord() ?? record);
 }
 
@@ -100,7 +106,8 @@ async function attempt(record: OwnRecord, type: PunchType, retried: boolean): Pr
   const draft = { ...tap, punch: { ...tap.punch, ...located.fix } };
   const judge = (facts: OwnRecord): Obstacle | null => placeObstacle(facts, located, retried);
   // After a time-out they have waited long enough.
-  const obstacle = located.problem === 'timed_out' ? judge(record) : await onFreshFacts(record, judge);
+  const obstacle =
+    located.problem === 'timed_out' ? judge(record) : await onFreshFacts(record, judge);
   if (!isCurrent()) return;
   if (obstacle) enter({ name: 'stopped', draft, obstacle });
   else await verifyAndSave(draft);

@@ -29,7 +29,12 @@ function asRequested({ sequence, corrections }: OwnRecord): TimedPunch[] {
 }
 
 /** A break begun after "I am already In" stands for as long as that unseen `in` could. */
-function claimedState({ calendar, sequence, punches }: OwnRecord, status: ClockStatus, saidInAt: Instant | null, now: Instant): ClockState | null {
+function claimedState(
+  { calendar, sequence, punches }: OwnRecord,
+  status: ClockStatus,
+  saidInAt: Instant | null,
+  now: Instant,
+): ClockState | null {
   const claims: Pick<TimedPunch, 'type' | 'at'>[] = sequence.filter(({ id }) =>
     punches.some(punch => punch.id === id && punch.syncState === 'pending'),
   );

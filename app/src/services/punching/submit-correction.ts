@@ -7,9 +7,7 @@ import { sendBriefly } from './patience';
 export type CorrectionRequest = Omit<CorrectionInput, 'id'>;
 
 /** Throws if it cannot be saved, or if the server refuses it while the person is still there. */
-export async function submitCorrection(
-  request: CorrectionRequest,
-): Promise<'filed' | 'queued'> {
+export async function submitCorrection(request: CorrectionRequest): Promise<'filed' | 'queued'> {
   const owner = currentOwner();
   const id = newId();
   await deviceQueue(owner).addCorrection({ ...request, id });
