@@ -5,10 +5,10 @@ import { pino } from 'pino';
 import { openDatabase } from '../database/database';
 import { folderStore } from '../media/folder-store';
 import { encrypting } from '../media/media-store';
+import { s3Store } from '../media/s3-store';
 import { deriveKeys } from '../secrets/keys';
 import type { Services } from '../services';
-import { createFaceMatcher } from '../verification/face/face-matcher';
-import { createVoiceMatcher } from '../verification/voice/voice-matcher';
+import { openMatchers } from './open-matchers';
 import type { Settings } from './settings';
 
 function secretIn(dataDir: string): string {
@@ -27,11 +27,18 @@ export async function openServices(settings: Settings, assetsDir: string): Promi
   const address = settings.DATABASE_URL
     ? { url: settings.DATABASE_URL }
     : { file: path.join(dataDir, 'paband.sqlite') };
-  const pool = { assetsDir, workers: settings.MATCHER_WORKERS };
+  const files = settings.S3_URL
+    ? s3Store({
+        url: settings.S3_URL,
+        region: settings.S3_REGION,
+        accessKeyId: settings.S3_ACCESS_KEY_ID!,
+        secretAccessKey: settings.S3_SECRET_ACCESS_KEY!,
+      })
+    : folderStore(path.join(dataDir, 'media'));
   return {
     database: await openDatabase(address, log),
-    media: encrypting(folderStore(path.join(dataDir, 'media')), keys.storage),
-    matchers: { face: await createFaceMatcher(pool), voice: await createVoiceMatcher(pool) },
+    media: encrypting(files, keys.storage),
+    matchers: await openMatchers(settings, assetsDir, log),
     mail: null,
     sms: null,
     keys,
@@ -40,7 +47,7 @@ export async function openServices(settings: Settings, assetsDir: string): Promi
     assetsDir,
     policy: {
       requestsPerMinute: settings.RATE_LIMIT_PER_MIN,
-      trustedProxies: settings.TRUSTED_PROXIES.split(',').filter(Boolean),
+      trustedProxies: settings.TRUSTED_PROXIES,
       publicUrl: settings.PUBLIC_URL ?? null,
     },
   };

@@ -1,20 +1,67 @@
 import { availableParallelism } from 'node:os';
-import { cleanEnv, num, str, url } from 'envalid';
+import path from 'node:path';
+import { cleanEnv, str, type CleanedEnv } from 'envalid';
+import { clamp, mapValues } from 'es-toolkit';
+import { OperatorError } from './operator-error';
+import { address, filePath, matching, networks, numberBetween, wholeNumber } from './setting-kinds';
+
+const OPTIONAL = { default: undefined };
 
 const SETTINGS = {
-  PORT: num({ default: 3000 }),
-  HOST: str({ default: '127.0.0.1' }),
-  PABAND_DATA: str({ default: 'data' }),
-  PABAND_SECRET: str({ default: undefined }),
-  DATABASE_URL: url({ default: undefined }),
-  PUBLIC_URL: url({ default: undefined }),
-  TRUSTED_PROXIES: str({ default: '' }),
-  RATE_LIMIT_PER_MIN: num({ default: 1200 }),
-  MATCHER_WORKERS: num({ default: Math.max(1, availableParallelism() - 1) }),
+  PORT: wholeNumber(0, 65_535)({ default: 3000 }),
+  HOST: matching(
+    /^([\w.-]+|[\da-f]*:[\da-f]*:[\da-f:.]*)$/i,
+    'a name or an IP address without a port, such as 0.0.0.0',
+  )({ default: '127.0.0.1' }),
+  PUBLIC_URL: address(/^https?:\/\/[^/?#@]+\/?$/, 'https://paband.example.com')(OPTIONAL),
+  TRUSTED_PROXIES: networks({ default: [] }),
+  PABAND_DATA: filePath({ default: path.resolve('data') }),
+  PABAND_SECRET: matching(/^.{32,}$/, 'at least 32 random characters')(OPTIONAL),
+  DATABASE_URL: address(/^postgres(ql)?:\/\//, 'postgres://user:password@host/paband')(OPTIONAL),
+  S3_URL: address(/^https?:\/\/[^?#@]+$/, 'https://store.example.com/bucket')(OPTIONAL),
+  S3_ACCESS_KEY_ID: str(OPTIONAL),
+  S3_SECRET_ACCESS_KEY: str(OPTIONAL),
+  S3_REGION: matching(/^[\w-]+$/, 'a name such as us-east-1')({ default: 'us-east-1' }),
+  SMTP_URL: address(/^smtps?:\/\/[^/]/, 'smtps://user:password@mail.example.com')(OPTIONAL),
+  MAIL_FROM: matching(
+    /^([^\s<>@]+@[^\s<>@]+|[^<>\n]*<[^\s<>@]+@[^\s<>@]+>)$/,
+    'a sender such as Paband <paband@example.com>',
+  )(OPTIONAL),
+  SMS_URL: address(/^https?:\/\/[^/@]+(\/|$)/, 'https://sms.example.com/send')(OPTIONAL),
+  SMS_TOKEN: matching(/^[!-~]+$/, 'the token alone, without spaces')(OPTIONAL),
+  RATE_LIMIT_PER_MIN: wholeNumber(1, 1e12)({ default: 1200 }),
+  MATCHER_WORKERS: wholeNumber(1, 256)({ default: clamp(availableParallelism() - 1, 1, 4) }),
+  VOICE_PASS_COSINE: numberBetween(0, 0.6)(OPTIONAL),
+  MATCHERS_MODULE: filePath(OPTIONAL),
+  LOG_LEVEL: matching(/^(info|warn|error)$/, 'info, warn or error')({ default: 'info' }),
 };
 
-export type Settings = ReturnType<typeof cleanEnv<typeof SETTINGS>>;
+export type Settings = CleanedEnv<typeof SETTINGS>;
+type Name = keyof typeof SETTINGS;
 
+/** Setting any name of a group asks for all that the group needs. */
+const GROUPS: { needs: Name[]; also?: Name[] }[] = [
+  { needs: ['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] },
+  { needs: ['SMTP_URL', 'MAIL_FROM'] },
+  { needs: ['SMS_URL'], also: ['SMS_TOKEN'] },
+];
+
+function halfGivenGroups(given: NodeJS.ProcessEnv): string[] {
+  return GROUPS.flatMap(({ needs, also = [] }) => {
+    const cause = [...needs, ...also].find(name => given[name]);
+    const missing = cause ? needs.filter(name => !given[name]) : [];
+    return missing.map(name => `${name} must be set, because ${cause} is`);
+  });
+}
+
+/** Names every wrong setting at once. An empty value counts as unset. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
-  return cleanEnv(environment, SETTINGS);
+  const given = mapValues(SETTINGS, (_kind, name) => environment[name]?.trim() || undefined);
+  return cleanEnv(given, SETTINGS, {
+    reporter({ errors }) {
+      const wrong = Object.entries(errors).map(([name, { message }]) => `${name} ${message}`);
+      const faults = [...wrong, ...halfGivenGroups(given)];
+      if (faults.length > 0) throw new OperatorError(faults.join('\n'));
+    },
+  });
 }
