@@ -17,7 +17,8 @@ export type Board = InferType<typeof boardShape>;
 export const getBoard = endpoint({
   method: 'GET',
   path: '/board',
-  summary: "A work day's counts, and its punches, newest first. Someone late is also present",
+  summary:
+    "A work day's counts, and its punches, newest first. Someone late is also present. Without `date`: today's, and any other shift's punches since midnight",
   allow: SUPERVISORS,
   query: boardFilter.shape(paging),
   response: boardShape,

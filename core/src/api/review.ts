@@ -5,7 +5,7 @@ import { endpoint, SUPERVISORS } from './endpoint';
 import { punchShape } from './punches';
 import { byId, int, listOf, pageOf, paging, rangeEnd, reviewNote, str } from './shapes';
 
-const MOST_AT_ONCE = 5000;
+export const MOST_ACCEPTED_AT_ONCE = 5000;
 
 const reviewFilter = object({ employeeId: uuid, from: date, to: rangeEnd });
 export type ReviewFilter = InferType<typeof reviewFilter>;
@@ -51,7 +51,7 @@ export const acceptPunches = endpoint({
   summary:
     'Accept punches in review. A rejected one is replaced by a correction, or stays with the cause',
   allow: SUPERVISORS,
-  body: object({ ids: uuids.max(MOST_AT_ONCE) }),
+  body: object({ ids: uuids.max(MOST_ACCEPTED_AT_ONCE) }),
   response: acceptanceShape,
 });
 

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import type { Acceptance, acceptPunches } from '@paband/core/api/review';
 import { admit } from '@paband/core/attendance/admission';
+import { hasPlausibleTime } from '@paband/core/attendance/review';
 import { DUPLICATE_WINDOW } from '@paband/core/attendance/sequence';
 import { messageText } from '@paband/core/messages/catalog';
 import { isDateLocked } from '@paband/core/payroll/periods';
-import { DAY, toIso, type Instant } from '@paband/core/time/dates';
+import { toIso, type Instant } from '@paband/core/time/dates';
 import { groupBy, uniq } from 'es-toolkit';
 import { assertReach } from '../access/reach';
 import { recordAudit } from '../audit/record';
@@ -21,20 +22,16 @@ import {
 } from '../punches/ledger';
 import type { PunchRow } from '../punches/tables';
 import { shiftSourcesOf } from '../schedules/calendars';
-import { correctionDraft, isAhead, sequenceOver } from './amendment';
+import { correctionDraft, sequenceOver } from './amendment';
 import { closeCorrection } from './decide-correction';
 import { decideOn, decisionBy } from './deciding';
 import { explain, type Refusal } from './refusal';
-
-// No device holds a punch this long: its clock had been reset.
-const LONGEST_DELAY = 366 * DAY;
 
 function obstacleTo({ facts }: Ledger, punch: PunchRow, now: Instant): Refusal | null {
   if (punch.syncState === 'pending') return 'still_being_checked';
   if (punch.review !== 'needed') return 'already_decided';
   if (isDateLocked(punch.workDay, facts.finalized)) return 'period_locked';
-  const believable = !isAhead(punch.at, now) && punch.receivedAt - punch.at < LONGEST_DELAY;
-  return believable ? null : 'date_implausible';
+  return hasPlausibleTime(punch, now) ? null : 'date_implausible';
 }
 
 /** Voiding replaces a punch's reason, so the note keeps it. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { judgeTime } from '@paband/core/attendance/device-clock';
+import { isAhead } from '@paband/core/attendance/review';
 import { oppositeOf, type TimedPunch } from '@paband/core/attendance/sequence';
 import { trial, type Trial } from '@paband/core/attendance/trial';
 import type { PunchType } from '@paband/core/attendance/vocabulary';
@@ -37,10 +37,6 @@ export interface AmendmentPlan {
   existing: SequenceRow[];
   outcome: Trial;
   refusal: Refusal | null;
-}
-
-export function isAhead(at: Instant, now: Instant): boolean {
-  return judgeTime({ at }, now).rejected === 'in_future';
 }
 
 export function checkTimes({ at, until }: Amendment, now: Instant, atField: string): void {

@@ -3,7 +3,8 @@ import { employeeDay, type EmployeeDay } from '@paband/core/api/day-figures';
 import type { Page } from '@paband/core/api/shapes';
 import { boardGroups } from '@paband/core/attendance/board';
 import type { DaySummary } from '@paband/core/attendance/days';
-import { localDate, type LocalDate } from '@paband/core/time/dates';
+import { addDays, instantAt, localDate, type LocalDate } from '@paband/core/time/dates';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { withinReach } from '../access/reach';
 import { companyFacts } from '../company/facts';
 import { mapPage, queryPage, slicePage } from '../database/paging';
@@ -31,12 +32,20 @@ async function rollCall(call: BoardCall): Promise<{ employee: Member; day: DaySu
   return roll;
 }
 
+/** The live board also has what last night's shift, or tomorrow's, has punched since midnight. */
+function onBoard({ query, now }: BoardCall): Expression<SqlBool> {
+  if (query.date) return sql`"workDay" = ${query.date}`;
+  const today = localDate(now);
+  return sql`("workDay", "at") >= (${addDays(today, -1)}, ${instantAt(today)})
+    and "workDay" <= ${addDays(today, 1)}`;
+}
+
 function pageOfDay(call: Call<typeof getBoard>): Promise<Page<PunchRow>> {
   const { db, caller, query } = call;
   let punches = db
     .selectFrom('punches')
     .selectAll()
-    .where('workDay', '=', dateOf(call))
+    .where(onBoard(call))
     .where(withinReach(caller, 'punches.employeeId', 'attendance'));
   if (query.employeeId) punches = punches.where('employeeId', '=', query.employeeId);
   if (query.locationId) {
@@ -46,7 +55,7 @@ function pageOfDay(call: Call<typeof getBoard>): Promise<Page<PunchRow>> {
       .where('locationId', '=', query.locationId);
     punches = punches.where('employeeId', 'in', based);
   }
-  return queryPage(punches, query, { at: 'integer', id: 'text' }, 'desc');
+  return queryPage(punches, query, { workDay: 'text', at: 'integer', id: 'text' }, 'desc');
 }
 
 export async function readBoard(call: Call<typeof getBoard>): Promise<Board> {
