@@ -1,7 +1,7 @@
 import { object, type InferType } from 'yup';
 import { accessCode, pin, text, uuid } from '../input/fields';
 import { ADMINS, endpoint } from './endpoint';
-import { bool, str } from './shapes';
+import { bool, byId, pageOf, paging, str } from './shapes';
 
 export const deviceShape = object({
   id: str,
@@ -31,4 +31,32 @@ export const pairDevice = endpoint({
   allow: 'anyone',
   body: object({ code: accessCode.required(), name: text(80).required() }),
   response: object({ accessToken: str, refreshToken: str, device: deviceShape }),
+});
+
+export const listDevices = endpoint({
+  method: 'GET',
+  path: '/devices',
+  summary: 'The kiosks: those in use first, then by name',
+  allow: ADMINS,
+  query: object(paging),
+  response: pageOf(deviceShape),
+});
+
+export const updateDevice = endpoint({
+  method: 'PATCH',
+  path: '/devices/:id',
+  summary: "Change a kiosk's name, location or Admin PIN",
+  allow: ADMINS,
+  params: byId,
+  body: object({ name: text(80), locationId: uuid, pin }),
+  response: deviceShape,
+});
+
+export const revokeDevice = endpoint({
+  method: 'POST',
+  path: '/devices/:id/revoke',
+  summary: 'Unpair a kiosk. It can still hand in the punches that it holds',
+  allow: ADMINS,
+  params: byId,
+  response: deviceShape,
 });

@@ -1,6 +1,11 @@
 import { createHash } from 'node:crypto';
 import type { Instant } from '@paband/core/time/dates';
+import { chunk } from 'es-toolkit';
 import type { CompanyDb } from '../database/company-db';
+import type { Keys } from '../secrets/keys';
+import { seal, unseal } from '../secrets/seal';
+
+const IDS_PER_QUERY = 500;
 
 export function badgeHash(qrToken: string): string {
   return createHash('sha256').update(qrToken).digest('hex');
@@ -28,4 +33,31 @@ export async function badgeHolderAt(
   if (!badge) return null;
   const validUntil = Math.min(badge.replacedAt ?? Infinity, badge.deactivatedAt ?? Infinity);
   return at < validUntil ? badge.employeeId : null;
+}
+
+/** The token is kept, encrypted, so that a badge can be shown and printed again. */
+export function sealToken(keys: Keys, employeeId: string, qrToken: string): string {
+  return seal(keys.storage, employeeId, Buffer.from(qrToken)).toString('base64');
+}
+
+/** By employee id. Someone who was never given a badge has no entry. */
+export async function currentBadgeTokens(
+  db: CompanyDb,
+  keys: Keys,
+  employeeIds: string[],
+): Promise<Map<string, string>> {
+  const tokens = new Map<string, string>();
+  for (const ids of chunk(employeeIds, IDS_PER_QUERY)) {
+    const badges = await db
+      .selectFrom('badges')
+      .select(['employeeId', 'sealedToken'])
+      .where('employeeId', 'in', ids)
+      .where('replacedAt', 'is', null)
+      .execute();
+    for (const { employeeId, sealedToken } of badges) {
+      const token = unseal(keys.storage, employeeId, Buffer.from(sealedToken, 'base64'));
+      tokens.set(employeeId, token.toString());
+    }
+  }
+  return tokens;
 }
