@@ -20,6 +20,9 @@ export const DEFAULT_PAYROLL_RULE: PayrollRule = {
   cutoffDay: 1,
 };
 
+export const FINALIZE_OBSTACLES = ['shift_not_ended', 'stint_open'] as const;
+export type FinalizeObstacle = (typeof FINALIZE_OBSTACLES)[number];
+
 export const PAYSLIP_LINE_KINDS = ['base', 'absence', 'late', 'overtime', 'one_off'] as const;
 export type PayslipLineKind = (typeof PAYSLIP_LINE_KINDS)[number];
 

@@ -1,6 +1,7 @@
 import type { DaySummary } from '../attendance/days';
 import { addDays, type DateRange, type Instant, type LocalDate } from '../time/dates';
 import { addMonths, dateInMonth, monthOf, type Month } from '../time/months';
+import type { FinalizeObstacle } from './model';
 
 /** Named for the month of its last day. */
 export interface Period extends DateRange {
@@ -61,7 +62,7 @@ export function isRangeLocked(
 export function finalizeObstacle(
   days: readonly DaySummary[],
   now: Instant,
-): 'shift_not_ended' | 'stint_open' | null {
+): FinalizeObstacle | null {
   const toCome = ({ status, shift }: DaySummary): boolean =>
     status !== 'not_employed' && shift.rostered && now < shift.endsAt;
   if (days.some(toCome)) return 'shift_not_ended';

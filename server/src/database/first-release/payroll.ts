@@ -19,7 +19,39 @@ export async function createPayrollTables(schema: SchemaModule): Promise<void> {
       start: 'text',
       end: 'text',
       finalizedAt: 'big?',
+      runId: 'text?',
+      companyName: 'text?',
+      rule: 'text?',
     },
-    unique: [['month']],
+    key: ['month'],
+  });
+  await createCompanyTable(schema, 'payLines', {
+    columns: {
+      id: 'text',
+      month: 'text',
+      employeeId: 'text',
+      label: 'text',
+      amountPaisa: 'big',
+      createdAt: 'big',
+    },
+    references: { employeeId: 'employees' },
+    indexes: [['month', 'createdAt', 'id'], ['employeeId']],
+  });
+  await createCompanyTable(schema, 'payslips', {
+    columns: {
+      id: 'text',
+      runId: 'text',
+      month: 'text',
+      employeeId: 'text',
+      nameKey: 'text',
+      content: 'text',
+      days: 'text',
+    },
+    key: ['id', 'runId'],
+    references: { employeeId: 'employees' },
+    indexes: [
+      ['month', 'runId', 'nameKey', 'employeeId'],
+      ['employeeId', 'month'],
+    ],
   });
 }
