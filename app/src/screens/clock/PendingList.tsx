@@ -10,16 +10,22 @@ import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { toast } from '../../components/feedback/toast';
 import { Section } from '../../components/layout/Section';
+import { rejectionText } from '../../components/punches/words';
+import { Text } from '../../components/texts/Text';
 import { errorText, inWords } from '../../i18n/error-text';
 import { formatDateTimeAt } from '../../i18n/format';
 import { ApiError } from '../../services/api/api-error';
-import { deviceQueue, useQueue } from '../../services/queue/device-queue';
-import { isTurnedAway, type CorrectionEntry, type QueueEntry } from '../../services/queue/entries';
+import { deviceQueue } from '../../services/queue/device-queue';
+import type { CorrectionEntry, QueueEntry } from '../../services/queue/entries';
 import { syncNow, useSyncStatus } from '../../services/sync/device-sync';
 import type { Tone } from '../../themes/colors';
+import { RescueButton } from '../timesheet/RescueButton';
 import { DetailRow } from './DetailRow';
 import { PUNCH_ICONS } from './punch-icons';
-import { refusalText, useCorrectionRequest } from './useCorrectionRequest';
+import { refusalText } from './useCorrectionRequest';
+
+/** A kiosk may hold thousands. */
+const MOST_SHOWN = 50;
 
 interface ItemProps {
   type: PunchType;
@@ -60,35 +66,6 @@ function WaitingItem({ entry }: { entry: QueueEntry }): ReactElement {
   );
 }
 
-function RejectedItem({ id, type, at, workDay, reason }: Punch): ReactElement {
-  const { t } = useTranslation('clock');
-  const unstored = useQueue(({ entries }) =>
-    entries.some(entry => entry.id === id && isTurnedAway(entry)),
-  );
-  const { file, filing } = useCorrectionRequest(() => unstored && dismiss(id));
-  const why = t('result.rejectedTitle', { reason: inWords(reason ?? 'invalid') });
-  const request = {
-    date: workDay,
-    requestedType: type,
-    requestedAt: at,
-    reason: why,
-    replacesPunchId: unstored ? null : id,
-  };
-  return (
-    <Item tone="danger" type={type} at={at} why={why}>
-      {reason !== 'period_locked' && (
-        <Button
-          compact
-          variant="secondary"
-          label={t('request.action')}
-          loading={filing}
-          onPress={() => file(request)}
-        />
-      )}
-    </Item>
-  );
-}
-
 function RefusedItem({ id, request, refusal }: CorrectionEntry): ReactElement {
   const { t } = useTranslation('clock');
   const why = t('pending.refused', { reason: refusalText(refusal && new ApiError(refusal)) });
@@ -126,9 +103,6 @@ export function PendingList({ waiting, rejected, refused, unreadable }: Props): 
       {waiting.length > 0 && (
         <Section title={t('pending.waiting')} hint={t('pending.safe')}>
           {!!failure && <Banner tone="warning" message={errorText(failure)} />}
-          {waiting.map(entry => (
-            <WaitingItem key={entry.id} entry={entry} />
-          ))}
           <Button
             compact
             icon={RotateCw}
@@ -136,12 +110,28 @@ export function PendingList({ waiting, rejected, refused, unreadable }: Props): 
             loading={sending}
             onPress={() => void syncNow()}
           />
+          {waiting.slice(0, MOST_SHOWN).map(entry => (
+            <WaitingItem key={entry.id} entry={entry} />
+          ))}
+          {waiting.length > MOST_SHOWN && (
+            <Text color="muted" align="center">
+              {t('pending.more', { number: waiting.length - MOST_SHOWN })}
+            </Text>
+          )}
         </Section>
       )}
       {turnedDown > 0 && (
         <Section title={t('pending.rejected')}>
           {rejected.map(punch => (
-            <RejectedItem key={punch.id} {...punch} />
+            <Item
+              key={punch.id}
+              tone="danger"
+              type={punch.type}
+              at={punch.at}
+              why={rejectionText(punch.reason)}
+            >
+              <RescueButton punch={punch} />
+            </Item>
           ))}
           {refused.map(entry => (
             <RefusedItem key={entry.id} {...entry} />

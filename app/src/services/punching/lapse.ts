@@ -1,15 +1,8 @@
 import type { Stint } from '@paband/core/attendance/stints';
+import { firstAfter } from '@paband/core/attendance/suggestion';
 import { canPin, shiftClaiming } from '@paband/core/attendance/work-day';
 import { shiftOn } from '@paband/core/schedules/shifts';
-import {
-  DAY,
-  instantAt,
-  localDate,
-  MINUTE,
-  toIso,
-  type Instant,
-  type LocalTime,
-} from '@paband/core/time/dates';
+import { MINUTE, toIso, type Instant, type LocalTime } from '@paband/core/time/dates';
 import type { OwnRecord } from './own-record';
 import type { CorrectionRequest } from './submit-correction';
 
@@ -20,8 +13,7 @@ function lastPunchAt({ inAt, breaks }: Stint): Instant {
 
 /** The first time that the clock read `time` after the stint's last punch. */
 export function instantAfter(stint: Stint, time: LocalTime): Instant {
-  const sameDay = instantAt(localDate(lastPunchAt(stint)), time);
-  return sameDay > lastPunchAt(stint) ? sameDay : sameDay + DAY;
+  return firstAfter(lastPunchAt(stint), time);
 }
 
 /** The requests that end a lapsed stint at `at`. None when it cannot have ended then. */

@@ -1,3 +1,5 @@
+import type { Punch } from '@paband/core/api/punches';
+import { workDayOf } from '@paband/core/attendance/clock';
 import type { PunchType, VerifyMode } from '@paband/core/attendance/vocabulary';
 import { SECOND, type Instant } from '@paband/core/time/dates';
 import { create } from 'zustand';
@@ -12,6 +14,7 @@ import { accountFault, placeObstacle, type Obstacle } from './obstacle';
 import { ownRecord, type OwnRecord } from './own-record';
 import { WAIT_FOR_ANSWER, waitAtMost } from './patience';
 import { canPunch, standingOf } from './standing';
+import type { CorrectionRequest } from './submit-correction';
 import { draftPunch, msLeftForSamples, submitPunch, type PunchOutcome } from './submit-punch';
 import { trueTime } from './true-time';
 
@@ -57,6 +60,15 @@ export function trueTimeOf({ punch, stamp }: PunchDraft): Instant {
 export function currentRecord(): OwnRecord | null {
   const { saved, entries } = useQueue.getState();
   return saved && ownRecord(saved, entries);
+}
+
+/** What to ask for in a rejected punch's place. It cannot have been made after it arrived. */
+export function requestedTimeOf(punch: Punch): Pick<CorrectionRequest, 'date' | 'requestedAt'> {
+  const record = currentRecord();
+  const at = Date.parse(punch.receivedAt);
+  if (!record || Date.parse(punch.at) <= at) return { date: punch.workDay, requestedAt: punch.at };
+  const date = workDayOf(record.calendar, record.sequence, { id: punch.id, type: punch.type, at });
+  return { date, requestedAt: punch.receivedAt };
 }
 
 export function sayAlreadyIn(): void {

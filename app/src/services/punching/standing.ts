@@ -1,6 +1,7 @@
 import type { Punch } from '@paband/core/api/punches';
 import { clockStatus, type ClockStatus } from '@paband/core/attendance/clock';
 import { replay } from '@paband/core/attendance/replay';
+import { isTurnedDown } from '@paband/core/attendance/review';
 import { stateAfter, typesAllowed, type TimedPunch } from '@paband/core/attendance/sequence';
 import type { ClockState, PunchType } from '@paband/core/attendance/vocabulary';
 import { lapseInstant, shiftClaiming } from '@paband/core/attendance/work-day';
@@ -65,7 +66,7 @@ export function countingIfApproved(record: OwnRecord): string[] {
   return verdicts.filter(({ outcome }) => outcome === 'accepted').map(({ punch }) => punch.id);
 }
 
-/** Recent rejected punches that nobody has acted on. The timesheet shows them all. */
+/** Lately rejected punches that nobody has acted on. The timesheet shows them all. */
 export function unansweredRejections(record: OwnRecord, now: Instant): Punch[] {
   const hopeful = countingIfApproved(record);
   const isRequested = ({ id, type, at }: Punch): boolean =>
@@ -74,7 +75,6 @@ export function unansweredRejections(record: OwnRecord, now: Instant): Punch[] {
         replacesPunchId === id || (requestedType === type && requestedAt === at),
     );
   return record.punches
-    .filter(({ syncState, reason }) => syncState === 'rejected' && reason !== 'duplicate')
-    .filter(({ reason, at }) => reason !== 'voided' && now - Date.parse(at) < REJECTED_SHOWN_FOR)
+    .filter(punch => isTurnedDown(punch) && now - Date.parse(punch.receivedAt) < REJECTED_SHOWN_FOR)
     .filter(punch => !hopeful.includes(punch.id) && !isRequested(punch));
 }

@@ -1,21 +1,27 @@
 import { clocksDisagree } from '@paband/core/attendance/device-clock';
 import type { Instant } from '@paband/core/time/dates';
-import type { SavedFacts } from '../queue/saved-facts';
 import { msBetween } from '../uptime/age';
 import type { UptimeStamp } from '../uptime/types';
 
-function serverTimeAt(saved: SavedFacts, stamp: UptimeStamp): Instant | undefined {
+/** The server's time at the last contact, and what the device's two clocks read then. */
+interface Contact {
+  facts: { serverTime: string };
+  deviceTime: Instant;
+  stamp: UptimeStamp;
+}
+
+function serverTimeAt(saved: Contact, stamp: UptimeStamp): Instant | undefined {
   const since = msBetween(saved.stamp, stamp);
   return since === undefined ? undefined : Date.parse(saved.facts.serverTime) + since;
 }
 
 /** The time that the server will give to a moment at which the device's clocks read so. */
-export function trueTime(saved: SavedFacts, deviceTime: Instant, stamp: UptimeStamp): Instant {
+export function trueTime(saved: Contact, deviceTime: Instant, stamp: UptimeStamp): Instant {
   const serverTime = serverTimeAt(saved, stamp) ?? deviceTime;
   return clocksDisagree(serverTime, deviceTime) ? serverTime : deviceTime;
 }
 
-export function isClockWrong(saved: SavedFacts, deviceTime: Instant, stamp: UptimeStamp): boolean {
+export function isClockWrong(saved: Contact, deviceTime: Instant, stamp: UptimeStamp): boolean {
   const serverTime = serverTimeAt(saved, stamp);
   if (serverTime !== undefined) return clocksDisagree(serverTime, deviceTime);
   // It was wrong at the last contact, or has since gone back to before it.

@@ -36,9 +36,12 @@ export interface PunchEntry extends Queued, PunchDraft {
   result?: SyncResult;
 }
 
+/** With a `qrToken`, it is a kiosk's scan that made no punch. */
+export type QueuedRequest = CorrectionInput & { qrToken?: string };
+
 export interface CorrectionEntry extends Queued {
   kind: 'correction';
-  request: CorrectionInput;
+  request: QueuedRequest;
   filed?: Correction;
   refusal?: ProblemBody;
 }

@@ -1,4 +1,3 @@
-import type { CorrectionInput } from '@paband/core/api/corrections';
 import type { SyncResult } from '@paband/core/api/sync';
 import { BIOMETRIC_KINDS, type BiometricKind } from '@paband/core/attendance/vocabulary';
 import type { Exclusive, KeyValueStore, StoreChange } from '../storage/types';
@@ -9,6 +8,7 @@ import {
   QUEUE_FORMAT,
   type PunchDraft,
   type PunchEntry,
+  type QueuedRequest,
   type QueueEntry,
   type Samples,
 } from './entries';
@@ -93,7 +93,7 @@ export class Queue {
     });
   }
 
-  async addCorrection(request: CorrectionInput & { id: string }): Promise<void> {
+  async addCorrection(request: QueuedRequest & { id: string }): Promise<void> {
     await this.change(async () =>
       this.append({ kind: 'correction', ...(await this.place(request.id)), request }, []),
     );

@@ -1,5 +1,6 @@
 import { requestCorrection } from '@paband/core/api/corrections';
 import type { Endpoint } from '@paband/core/api/endpoint';
+import { reportScan } from '@paband/core/api/kiosk';
 import { syncPunches } from '@paband/core/api/sync';
 import { unanswered } from '../api/api-error';
 import { callApi, type ApiAnswer, type ApiInput } from '../api/client';
@@ -21,11 +22,19 @@ export async function callAs<E extends Endpoint>(
   return callApi(endpoint, input);
 }
 
-function transportOf(owner: string): Transport {
+export type CallServer = <E extends Endpoint>(
+  endpoint: E,
+  input: () => ApiInput<E>,
+) => Promise<ApiAnswer<E>>;
+
+function transportOf(call: CallServer): Transport {
   return {
-    sendCorrection: body => callAs(owner, requestCorrection, () => ({ body })),
+    sendCorrection: ({ qrToken, ...body }) =>
+      qrToken
+        ? call(reportScan, () => ({ body: { ...body, qrToken } }))
+        : call(requestCorrection, () => ({ body })),
     sendPunches: ({ punches, files, timeoutMs }) =>
-      callAs(owner, syncPunches, () => {
+      call(syncPunches, () => {
         const body = { punches: punches() };
         if (files.length === 0) return { body, timeoutMs };
         return { form: [['batch', JSON.stringify(body)] as const, ...files], timeoutMs };
@@ -33,6 +42,9 @@ function transportOf(owner: string): Transport {
   };
 }
 
-export function deviceSender(owner: string): Sender {
-  return { queue: deviceQueue(owner), transport: transportOf(owner), exclusive, ...deviceClocks };
+export function deviceSender(
+  owner: string,
+  call: CallServer = (endpoint, input) => callAs(owner, endpoint, input),
+): Sender {
+  return { queue: deviceQueue(owner), transport: transportOf(call), exclusive, ...deviceClocks };
 }

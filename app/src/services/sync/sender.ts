@@ -1,4 +1,4 @@
-import type { Correction, CorrectionInput } from '@paband/core/api/corrections';
+import type { Correction } from '@paband/core/api/corrections';
 import type { SyncResult } from '@paband/core/api/sync';
 import { SAMPLE_WINDOW } from '@paband/core/attendance/verification';
 import { SYNC_STATES } from '@paband/core/attendance/vocabulary';
@@ -7,9 +7,11 @@ import {
   isWaiting,
   type CorrectionEntry,
   type PunchEntry,
+  type QueuedRequest,
   type QueueEntry,
 } from '../queue/entries';
 import type { Queue } from '../queue/queue';
+import { StoreFullError } from '../storage/errors';
 import type { Exclusive } from '../storage/types';
 import { ageAt } from '../uptime/age';
 import { msSinceTap, type Clocks } from './clocks';
@@ -30,7 +32,7 @@ const REFUSALS = [403, 404, 409, 422];
 /** Both calls fail with an `ApiError`. */
 export interface Transport {
   sendPunches(request: PunchRequest): Promise<{ results: SyncResult[] }>;
-  sendCorrection(request: CorrectionInput): Promise<Correction>;
+  sendCorrection(request: QueuedRequest): Promise<Correction>;
 }
 
 export interface Sender extends Clocks {
@@ -59,7 +61,7 @@ async function sendPunches(
 
   const own = new Map<string, SyncResult>();
   for (const { id } of entries) {
-    const result = Array.isArray(results) ? results.find(each => each.id === id) : undefined;
+    const result = Array.isArray(results) ? results.find(each => each?.id === id) : undefined;
     if (result && SYNC_STATES.includes(result.syncState)) own.set(id, result);
   }
   if (own.size === 0) throw unanswered('not_our_server');
@@ -111,11 +113,17 @@ export function sendRound(sender: Sender): Promise<Round> {
     const parcels = planParcels(waiting.filter(entry => isDue(entry, waiting, sender)));
     const failures: ApiError[] = [];
     let settled = 0;
+    let unsaved: StoreFullError | undefined;
 
     for (let parcel = parcels.shift(); parcel; parcel = parcels.shift()) {
       try {
         settled += await sendParcel(sender, parcel);
       } catch (error) {
+        if (error instanceof StoreFullError) {
+          // Its answers could not be noted, but the rest must still arrive within their 72 hours.
+          unsaved = error;
+          continue;
+        }
         if (!(error instanceof ApiError)) throw error;
         failures.push(error);
         if (endsRound(error)) break;
@@ -126,6 +134,7 @@ export function sendRound(sender: Sender): Promise<Round> {
         if (failures.length === FAILURES_A_ROUND) break;
       }
     }
+    if (unsaved) throw unsaved;
     return { settled, waiting: (await waitingIn(queue)).length, failure: failures.at(-1) ?? null };
   });
 }
