@@ -1,7 +1,8 @@
-import { Kysely, Migrator } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import type { Logger } from 'pino';
+import { lastMigrationIn } from './catalog';
 import { CompanyDb } from './company-db';
-import { migrations } from './migrations';
+import { isKnownMigration, migrate } from './migrations';
 import type { Tables } from './tables';
 
 export interface Database {
@@ -13,24 +14,31 @@ export interface Database {
 
 export type DatabaseAddress = { url: string } | { file: string };
 
-/** Connects, and brings the tables up to date. */
-export async function openDatabase(address: DatabaseAddress, log: Logger): Promise<Database> {
+/** Rejects unless the database answers. */
+export async function connect(address: DatabaseAddress, log: Logger): Promise<Kysely<Tables>> {
   const dialect =
     'url' in address
       ? (await import('./postgres')).postgresDialect(address.url, log)
       : (await import('./sqlite')).sqliteDialect(address.file);
-  const sql = new Kysely<Tables>({ dialect });
+  const db = new Kysely<Tables>({ dialect });
+  await sql`select 1`.execute(db);
+  return db;
+}
 
-  const provider = { getMigrations: () => Promise.resolve(migrations) };
-  const { error } = await new Migrator({ db: sql, provider }).migrateToLatest();
-  if (error) {
-    await sql.destroy();
-    throw new Error('The database could not be opened', { cause: error });
+/** Connects, and brings the tables up to date. */
+export async function openDatabase(address: DatabaseAddress, log: Logger): Promise<Database> {
+  const db = await connect(address, log);
+  try {
+    const last = await lastMigrationIn(db);
+    if (last && !isKnownMigration(last)) throw new Error('a newer release of Paband has used it');
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
   }
-
   return {
-    forCompany: companyId => new CompanyDb(sql, companyId),
-    acrossCompanies: sql,
-    close: () => sql.destroy(),
+    forCompany: companyId => new CompanyDb(db, companyId),
+    acrossCompanies: db,
+    close: () => db.destroy(),
   };
 }

@@ -1,6 +1,7 @@
-import type { Kysely, Migration } from 'kysely';
+import { Migrator, type Kysely, type Migration } from 'kysely';
 import { createAccountTables } from './first-release/accounts';
 import { createCompanyTables } from './first-release/company';
+import { createInstallationTable } from './first-release/installation';
 import { createKioskTables } from './first-release/kiosk';
 import { createPayrollTables } from './first-release/payroll';
 import { createPeopleTables } from './first-release/people';
@@ -8,11 +9,13 @@ import { createPunchTables } from './first-release/punches';
 import { createScheduleTables } from './first-release/schedules';
 import { createTimesheetTables } from './first-release/timesheet';
 import { createVerificationTables } from './first-release/verification';
+import type { Tables } from './tables';
 
 /** Run in name order. A released migration never changes: add another. */
-export const migrations: Record<string, Migration> = {
+const migrations: Record<string, Migration> = {
   '001-first-release': {
     async up({ schema }: Kysely<unknown>) {
+      await createInstallationTable(schema);
       await createCompanyTables(schema);
       await createPeopleTables(schema);
       await createKioskTables(schema);
@@ -25,3 +28,18 @@ export const migrations: Record<string, Migration> = {
     },
   },
 };
+
+export function isKnownMigration(name: string): boolean {
+  return Object.hasOwn(migrations, name);
+}
+
+/** Applies the pending migrations, all of them or none, while other processes wait. */
+export async function migrate(
+  db: Kysely<Tables>,
+  { upTo, inTransaction }: { upTo?: string; inTransaction?: boolean } = {},
+): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(migrations) };
+  const migrator = new Migrator({ db, provider, disableTransactions: inTransaction });
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
+  if (error) throw error;
+}

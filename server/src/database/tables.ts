@@ -6,6 +6,7 @@ import type { PayrollTables } from '../payroll/tables';
 import type { PeopleTables } from '../people/tables';
 import type { PunchTables } from '../punches/tables';
 import type { ScheduleTables } from '../schedules/tables';
+import type { InstallationTables } from '../secrets/tables';
 import type { TimesheetTables } from '../timesheet/tables';
 import type { VerificationTables } from '../verification/tables';
 
@@ -14,6 +15,7 @@ export interface Tables
     AuditTables,
     AccountTables,
     CompanyTables,
+    InstallationTables,
     KioskTables,
     PayrollTables,
     PeopleTables,

@@ -1,15 +1,18 @@
 import { getHealth } from '@paband/core/api/health';
-import { toIso } from '@paband/core/time/dates';
-import { Problem } from './problem';
+import { SECOND, toIso } from '@paband/core/time/dates';
+import { withTimeout } from 'es-toolkit';
+import { tryLater } from './overload';
 import { route } from './route';
 
+const PATIENCE = 10 * SECOND;
+
 export const healthRoute = route(getHealth, async ({ services, now }) => {
+  const probe = services.database.acrossCompanies.selectFrom('installation').select('id');
   try {
-    const { acrossCompanies } = services.database;
-    await acrossCompanies.selectFrom('companies').select('createdAt').limit(1).execute();
+    await withTimeout(() => probe.execute(), PATIENCE);
   } catch (err) {
     services.log.error({ err }, 'The database cannot be reached');
-    throw new Problem(503, 'server_error');
+    throw tryLater();
   }
   return { status: 'ok', time: toIso(now) };
 });

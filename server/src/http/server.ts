@@ -1,4 +1,5 @@
 import path from 'node:path';
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import { MINUTE } from '@paband/core/time/dates';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -7,6 +8,7 @@ import { allRoutes } from './all-routes';
 import { answerWithProblem } from './errors';
 import { mountRoutes } from './mount-routes';
 import { serveOpenApi } from './openapi';
+import { shedOverload } from './overload';
 import { Problem } from './problem';
 import { serveWebConsole, setSecurityHeaders } from './web-console';
 
@@ -18,6 +20,8 @@ export async function buildServer(services: Services): Promise<FastifyInstance> 
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: services.policy.trustedProxies,
     requestTimeout: 5 * MINUTE,
+    // While it stops, the server still answers what arrives on an open connection.
+    return503OnClosing: false,
     frameworkErrors: answerWithProblem,
   });
   server.setErrorHandler(answerWithProblem);
@@ -26,6 +30,14 @@ export async function buildServer(services: Services): Promise<FastifyInstance> 
   });
 
   await setSecurityHeaders(server);
+  shedOverload(server);
+  await server.register(compress, {
+    encodings: ['gzip'],
+    threshold: 8 * 1024,
+    zlibOptions: { level: 1 },
+    // A packed request would hide its size from the overload guard.
+    globalDecompression: false,
+  });
   await server.register(multipart);
   await serveOpenApi(server);
   await serveWebConsole(server, path.join(services.assetsDir, 'web'));

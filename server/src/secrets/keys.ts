@@ -9,9 +9,20 @@ export interface Keys {
   storage: Buffer;
 }
 
+function keyFor(secret: string, purpose: string): Buffer {
+  return Buffer.from(hkdfSync('sha256', secret, 'paband', purpose, 32));
+}
+
+/** Tells one secret from another without giving it away. */
+export function fingerprintOf(secret: string): string {
+  return keyFor(secret, 'fingerprint').toString('base64url');
+}
+
 /** One key for each purpose, all from the operator's one secret. */
 export function deriveKeys(secret: string): Keys {
-  const keyFor = (purpose: string): Buffer =>
-    Buffer.from(hkdfSync('sha256', secret, 'paband', purpose, 32));
-  return { tokens: keyFor('tokens'), codes: keyFor('codes'), storage: keyFor('storage') };
+  return {
+    tokens: keyFor(secret, 'tokens'),
+    codes: keyFor(secret, 'codes'),
+    storage: keyFor(secret, 'storage'),
+  };
 }

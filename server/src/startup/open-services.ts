@@ -1,46 +1,32 @@
-import { randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
-import { pino } from 'pino';
 import { openDatabase } from '../database/database';
-import { folderStore } from '../media/folder-store';
 import { encrypting } from '../media/media-store';
-import { s3Store } from '../media/s3-store';
+import { httpSmsSender } from '../messaging/http-sms-sender';
+import { smtpMailer } from '../messaging/smtp-mailer';
 import { deriveKeys } from '../secrets/keys';
 import type { Services } from '../services';
+import { joinInstallation } from './installation';
+import { createLog } from './log';
 import { openMatchers } from './open-matchers';
+import { explaining } from './operator-error';
 import type { Settings } from './settings';
-
-function secretIn(dataDir: string): string {
-  const file = path.join(dataDir, 'secret.key');
-  if (!existsSync(file)) {
-    writeFileSync(file, randomBytes(32).toString('base64url'), { mode: 0o600, flush: true });
-  }
-  return readFileSync(file, 'utf8').trim();
-}
+import { databaseAddress, databaseLabel, fileStore, prepareDataFolder } from './storage';
 
 export async function openServices(settings: Settings, assetsDir: string): Promise<Services> {
-  const dataDir = path.resolve(settings.PABAND_DATA);
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const log = pino();
-  const keys = deriveKeys(settings.PABAND_SECRET ?? secretIn(dataDir));
-  const address = settings.DATABASE_URL
-    ? { url: settings.DATABASE_URL }
-    : { file: path.join(dataDir, 'paband.sqlite') };
-  const files = settings.S3_URL
-    ? s3Store({
-        url: settings.S3_URL,
-        region: settings.S3_REGION,
-        accessKeyId: settings.S3_ACCESS_KEY_ID!,
-        secretAccessKey: settings.S3_SECRET_ACCESS_KEY!,
-      })
-    : folderStore(path.join(dataDir, 'media'));
+  const { SMTP_URL, MAIL_FROM, SMS_URL, SMS_TOKEN, PUBLIC_URL } = settings;
+  const log = createLog(settings.LOG_LEVEL);
+  const matchers = await openMatchers(settings, assetsDir, log);
+  await prepareDataFolder(settings);
+  const database = await explaining(`Cannot open ${databaseLabel(settings)}`, () =>
+    openDatabase(databaseAddress(settings), log),
+  );
+  const files = fileStore(settings);
+  const keys = deriveKeys(await joinInstallation(database.acrossCompanies, settings, files));
   return {
-    database: await openDatabase(address, log),
+    database,
     media: encrypting(files, keys.storage),
-    matchers: await openMatchers(settings, assetsDir, log),
-    mail: null,
-    sms: null,
+    matchers,
+    mail: SMTP_URL && MAIL_FROM ? smtpMailer({ url: SMTP_URL, from: MAIL_FROM }) : null,
+    sms: SMS_URL ? httpSmsSender({ url: SMS_URL, token: SMS_TOKEN }) : null,
     keys,
     now: Date.now,
     log,
@@ -48,7 +34,11 @@ export async function openServices(settings: Settings, assetsDir: string): Promi
     policy: {
       requestsPerMinute: settings.RATE_LIMIT_PER_MIN,
       trustedProxies: settings.TRUSTED_PROXIES,
-      publicUrl: settings.PUBLIC_URL ?? null,
+      publicUrl: PUBLIC_URL ? new URL(PUBLIC_URL).origin : null,
     },
   };
+}
+
+export async function closeServices({ database, matchers }: Services): Promise<void> {
+  await Promise.all([database.close(), matchers.face.close(), matchers.voice.close()]);
 }

@@ -1,8 +1,10 @@
+import { existsSync, readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import { parseEnv } from 'node:util';
 import { cleanEnv, str, type CleanedEnv } from 'envalid';
 import { clamp, mapValues } from 'es-toolkit';
-import { OperatorError } from './operator-error';
+import { explaining, OperatorError } from './operator-error';
 import { address, filePath, matching, networks, numberBetween, wholeNumber } from './setting-kinds';
 
 const OPTIONAL = { default: undefined };
@@ -64,4 +66,17 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
       if (faults.length > 0) throw new OperatorError(faults.join('\n'));
     },
   });
+}
+
+/** The environment's settings, and for the rest those in `.env` or the file that is named. */
+export async function loadSettings(): Promise<Settings> {
+  const file = process.env.PABAND_SETTINGS || (existsSync('.env') && '.env');
+  if (file) {
+    await explaining(`Cannot read ${file} (PABAND_SETTINGS)`, () => {
+      // TextDecoder drops the byte order mark that Notepad writes.
+      const inFile = parseEnv(new TextDecoder().decode(readFileSync(file)));
+      Object.assign(process.env, { ...inFile, ...process.env });
+    });
+  }
+  return readSettings(process.env);
 }
