@@ -1,9 +1,8 @@
 import { array, object, type InferType } from 'yup';
 import { date, flag, says, uuid, uuids, whole } from '../input/fields';
+import { MAX_ROTATION_STEPS } from '../schedules/rotations';
 import { ADMINS, endpoint, PEOPLE } from './endpoint';
 import { bool, byId, int, listOf, pageOf, paging, rangeEnd, str } from './shapes';
-
-export const MAX_ROTATION_STEPS = 20;
 
 const rotationStep = object({
   /** Null for days off. */

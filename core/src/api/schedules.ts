@@ -9,7 +9,7 @@ const weekday = whole(0, 6, 'weekday_range').required();
 const hoursFields = object({
   start: time.required(),
   end: time.required(),
-  breakMin: whole(0, 240, 'break_range').required(),
+  breakMin: whole(0, 720, 'break_range').required(),
   gap: object({ start: time.required(), end: time.required() })
     .nullable()
     .optional()
@@ -63,9 +63,6 @@ const planShape = hoursShape.shape({
 });
 export type SchedulePlan = InferType<typeof planShape>;
 
-/** Oldest first. The first also covers all earlier dates. */
-const versions = listOf(planShape.shape({ from: str }));
-
 export const scheduleShape = planShape.shape({
   id: str,
   companyId: str,
@@ -73,17 +70,19 @@ export const scheduleShape = planShape.shape({
   archived: bool,
   /** The active employees who have it today, alone or in a rotation. */
   headcount: int.optional(),
-  versions: versions.optional(),
+  /** Oldest first. The first also covers all earlier dates. */
+  versions: listOf(planShape.shape({ from: str })),
 });
 export type Schedule = InferType<typeof scheduleShape>;
 
-const scheduleDetailShape = scheduleShape.shape({ headcount: int, versions });
+const scheduleDetailShape = scheduleShape.shape({ headcount: int });
 export type ScheduleDetail = InferType<typeof scheduleDetailShape>;
 
 export const listSchedules = endpoint({
   method: 'GET',
   path: '/schedules',
-  summary: 'Schedules by name, as they stand today. `detailed` adds headcounts and versions',
+  summary:
+    'Schedules by name, as they stand today. `detailed` adds headcounts, which reads every employee',
   allow: SUPERVISORS,
   query: object({ ...paging, includeArchived: flag, detailed: flag }),
   response: pageOf(scheduleShape),

@@ -1,7 +1,7 @@
 import type { Translation } from './translation';
 
 export const scheduleMessages = {
-  break_range: { en: 'Enter a break from 0 to 240 minutes.', ur: 'وقفہ 0 سے 240 منٹ تک لکھیں۔' },
+  break_range: { en: 'Enter a break from 0 to 720 minutes.', ur: 'وقفہ 0 سے 720 منٹ تک لکھیں۔' },
   grace_range: { en: 'Enter from 0 to 60 minutes.', ur: '0 سے 60 منٹ تک لکھیں۔' },
   weekday_range: {
     en: 'Weekdays run from 0 (Sunday) to 6.',

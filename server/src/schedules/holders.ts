@@ -1,6 +1,7 @@
 import { assignmentOn, scheduleIdsUsed } from '@paband/core/schedules/assignments';
 import type { LocalDate } from '@paband/core/time/dates';
 import { countBy } from 'es-toolkit';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { fromJson } from '../database/columns';
 import type { CompanyDb } from '../database/company-db';
 import type { EmployeeRow } from '../people/tables';
@@ -9,13 +10,14 @@ import { REJUDGE_COLUMNS } from '../punches/ledger';
 export const HOLDER_COLUMNS = [...REJUDGE_COLUMNS, 'name'] as const;
 export type Holder = Pick<EmployeeRow, (typeof HOLDER_COLUMNS)[number]>;
 
-/** Everyone, leavers too, who has a schedule or an assignment of this id on any date. */
+/** Has a schedule or an assignment of this id on any date. */
+export function holds(id: string): Expression<SqlBool> {
+  return sql<SqlBool>`"assignments" like ${`%"${id}"%`}`;
+}
+
+/** Leavers too. */
 export function holdersOf(db: CompanyDb, id: string): Promise<Holder[]> {
-  return db
-    .selectFrom('employees')
-    .select(HOLDER_COLUMNS)
-    .where(eb => eb(eb.cast<string>('assignments', 'text'), 'like', `%"${id}"%`))
-    .execute();
+  return db.selectFrom('employees').select(HOLDER_COLUMNS).where(holds(id)).execute();
 }
 
 /** By schedule id. A rotation counts toward each of its schedules. */

@@ -36,6 +36,7 @@ export function presentSchedule(row: ScheduleRow, today: LocalDate): Schedule {
     name: row.name,
     ...planOn(row, today),
     archived: row.archived === 1,
+    versions: fromJson(row.versions).map(version => ({ ...tidyPlan(version), from: version.from })),
   };
 }
 
@@ -47,6 +48,5 @@ export function presentDetail(
   return {
     ...presentSchedule(row, today),
     headcount: headcounts[row.id] ?? 0,
-    versions: fromJson(row.versions).map(version => ({ ...tidyPlan(version), from: version.from })),
   };
 }

@@ -93,11 +93,13 @@ export function editSchedule(visit: Visit, id: string, edit: ScheduleEdit): Prom
   const today = localDate(visit.now);
   const from = edit.from ?? today;
   const plan = tidyPlan(edit);
-  return withLockedSchedule(visit, id, (tx, row) => {
+  return withLockedSchedule(visit, id, async (tx, row) => {
     const stored = fromJson(row.versions);
+    // A slip mended before anyone has the schedule must not live on as the hours of all earlier dates.
+    const unused = from === today && stored.length === 1 && (await holdersOf(tx, id)).length === 0;
     // The same hours on a coming date are kept: they end a season that is still to be entered.
     const onlyRenamed = from <= today && isEqual(plan, planOn(row, from));
-    const versions = onlyRenamed ? stored : withVersion(stored, { ...plan, from });
+    const versions = onlyRenamed ? stored : withVersion(unused ? [] : stored, { ...plan, from });
     return revise(tx, visit, row, { name: edit.name, versions, from });
   });
 }

@@ -1,7 +1,6 @@
-import { listLocations } from '@paband/core/api/locations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../hooks/useApiQuery';
+import { useLocationChoices } from '../../hooks/useLocationChoices';
 import { Select } from '../inputs/Select';
 
 interface Props {
@@ -12,9 +11,8 @@ interface Props {
 /** Shows itself only where there is more than one location to tell apart. */
 export function LocationFilter({ value, onChange }: Props): ReactElement | null {
   const { t } = useTranslation(['people', 'common']);
-  const locations =
-    useApiQuery(listLocations, { query: { includeArchived: true } }).data?.items ?? [];
-  if (locations.length < 2) return null;
+  const locations = useLocationChoices();
+  if (locations.length === 0) return null;
   return (
     <Select
       hideLabel

@@ -10,7 +10,7 @@ import type { Area } from '../model';
 declare module '../model' {
   interface ScreenParams {
     MyShifts: undefined;
-    Roster: { week?: string; locationId?: string } | undefined;
+    Roster: { week?: string; locationId?: string; scheduleId?: string } | undefined;
     EmployeeSchedule: { id: string; week?: string };
     Assign: { employeeId?: string; scheduleId?: string; from?: string } | undefined;
     Schedules: undefined;
@@ -26,8 +26,15 @@ const t = i18n.getFixedT(null, 'schedules');
 
 export const schedulesArea: Area = {
   screens: [
-    { name: 'MyShifts', path: 'shifts', audience: ['staff'], title: () => t('mine.title'), menu: { icon: CalendarCheck, group: 'me' },
-      load: async () => (await import('../../screens/schedules/roster/MyShiftsScreen')).MyShiftsScreen },
+    {
+      name: 'MyShifts',
+      path: 'shifts',
+      audience: ['staff'],
+      title: () => t('mine.title'),
+      menu: { icon: CalendarCheck, group: 'me' },
+      load: async () =>
+        (await import('../../screens/schedules/roster/MyShiftsScreen')).MyShiftsScreen,
+    },
     {
       name: 'Roster',
       path: 'roster',

@@ -1,16 +1,41 @@
 import { createAssignment } from '@paband/core/api/assignments';
-import { createSchedule, getSchedule, listSchedules, removeSchedule, restoreSchedule, undoScheduleVersion, updateSchedule } from '@paband/core/api/schedules';
+import {
+  createSchedule,
+  getSchedule,
+  listSchedules,
+  removeSchedule,
+  restoreSchedule,
+  undoScheduleVersion,
+  updateSchedule,
+} from '@paband/core/api/schedules';
 import { expect, test } from 'vitest';
-import { hire, OFFICE_HOURS, sampleCompany, type SampleCompany } from '../../../../dev/sample-company';
+import {
+  hire,
+  OFFICE_HOURS,
+  sampleCompany,
+  type SampleCompany,
+} from '../../../../dev/sample-company';
 import { useTestServer } from '../../support/test-server';
-import { addSchedule, faultyFields, finalize, NIGHT_HOURS, outcomesOf, punchAt, refused, weekOf } from './support';
+import {
+  addSchedule,
+  faultyFields,
+  finalize,
+  NIGHT_HOURS,
+  outcomesOf,
+  punchAt,
+  refused,
+  weekOf,
+} from './support';
 
 const server = useTestServer();
 
 const FRIDAY = { weekday: 5, start: '09:00', end: '18:00', breakMin: 120 };
 
 const edit = ({ admin, schedule }: SampleCompany, changes: object) =>
-  admin.send(updateSchedule, { params: schedule, body: { name: schedule.name, ...OFFICE_HOURS, ...changes } });
+  admin.send(updateSchedule, {
+    params: schedule,
+    body: { name: schedule.name, ...OFFICE_HOURS, ...changes },
+  });
 
 test('each fault in a schedule is reported at its own field', async () => {
   const { admin } = await sampleCompany(server.api);
@@ -27,10 +52,15 @@ test('each fault in a schedule is reported at its own field', async () => {
     ['overrides[1].weekday', { overrides: [FRIDAY, FRIDAY] }],
     ['overrides[0].weekday', { overrides: [{ ...FRIDAY, weekday: 0 }] }],
     ['overrides[0].breakMin', { overrides: [{ ...FRIDAY, end: '10:00' }] }],
-    ['overrides[0].gap.start', { overrides: [{ ...FRIDAY, gap: { start: '08:00', end: '10:00' } }] }],
+    [
+      'overrides[0].gap.start',
+      { overrides: [{ ...FRIDAY, gap: { start: '08:00', end: '10:00' } }] },
+    ],
   ];
   for (const [field, fault] of faults) {
-    const reply = await admin.send(createSchedule, { body: { name: 'Bad', ...OFFICE_HOURS, ...fault } });
+    const reply = await admin.send(createSchedule, {
+      body: { name: 'Bad', ...OFFICE_HOURS, ...fault },
+    });
     expect(faultyFields(reply)).toEqual([field]);
   }
 });
@@ -38,7 +68,15 @@ test('each fault in a schedule is reported at its own field', async () => {
 test('a schedule is stored in one form however it is typed', async () => {
   const company = await sampleCompany(server.api);
   const gap = { start: '23:30', end: '1:00' };
-  expect(await addSchedule(company, { weekdays: [5, 1, 5], start: '۱۸:۰۰', end: '4:00', gap, overrides: [FRIDAY] })).toMatchObject({
+  expect(
+    await addSchedule(company, {
+      weekdays: [5, 1, 5],
+      start: '۱۸:۰۰',
+      end: '4:00',
+      gap,
+      overrides: [FRIDAY],
+    }),
+  ).toMatchObject({
     weekdays: [1, 5],
     start: '18:00',
     end: '04:00',
@@ -52,13 +90,22 @@ test('an edit starts today unless dated, keeps a later edit, and can be undone',
   const { admin, schedule } = company;
   const worker = await hire(company);
   await edit(company, { start: '11:00', from: '2026-12-17' });
-  expect((await edit(company, { start: '10:00' })).body).toMatchObject({ start: '10:00', headcount: 1 });
-  expect(await weekOf(company, worker, '2026-12-12')).toBe('09:00 off 10:00 10:00 10:00 11:00 11:00');
+  expect((await edit(company, { start: '10:00' })).body).toMatchObject({
+    start: '10:00',
+    headcount: 1,
+  });
+  expect(await weekOf(company, worker, '2026-12-12')).toBe(
+    '09:00 off 10:00 10:00 10:00 11:00 11:00',
+  );
 
   await admin.call(undoScheduleVersion, { params: { id: schedule.id, from: '2026-12-14' } });
-  expect(await weekOf(company, worker, '2026-12-12')).toBe('09:00 off 09:00 09:00 09:00 11:00 11:00');
+  expect(await weekOf(company, worker, '2026-12-12')).toBe(
+    '09:00 off 09:00 09:00 09:00 11:00 11:00',
+  );
   const { versions } = await admin.call(getSchedule, { params: schedule });
-  expect(await admin.send(undoScheduleVersion, { params: { id: schedule.id, from: versions[0]?.from } })).toMatchObject(refused(409, 'first_cannot_be_undone'));
+  expect(
+    await admin.send(undoScheduleVersion, { params: { id: schedule.id, from: versions[0]?.from } }),
+  ).toMatchObject(refused(409, 'first_cannot_be_undone'));
 });
 
 test('a backdated edit judges the stored punches again', async () => {
@@ -76,15 +123,30 @@ test('an edit may not reach into a finalized period, even from an open one befor
   const worker = await hire(company);
   await finalize(company, '2026-11');
   for (const from of ['2026-10-20', '2026-11-30']) {
-    expect(await edit(company, { start: '10:00', from })).toMatchObject(refused(409, 'period_locked'));
+    expect(await edit(company, { start: '10:00', from })).toMatchObject(
+      refused(409, 'period_locked'),
+    );
   }
   await edit(company, { start: '10:00', from: '2026-12-01' });
-  expect(await weekOf(company, worker, '2026-11-28')).toBe('09:00 off 09:00 10:00 10:00 10:00 10:00');
+  expect(await weekOf(company, worker, '2026-11-28')).toBe(
+    '09:00 off 09:00 10:00 10:00 10:00 10:00',
+  );
+});
+
+test('a slip mended before anyone has the schedule leaves no trace', async () => {
+  const company = await sampleCompany(server.api, { start: '21:00' });
+  await edit(company, { start: '09:00' });
+  expect(await weekOf(company, await hire(company), '2026-12-07')).toBe(
+    '09:00 09:00 09:00 09:00 09:00 09:00 off',
+  );
 });
 
 test('renaming adds no version', async () => {
   const company = await sampleCompany(server.api);
-  expect((await edit(company, { name: 'Office' })).body).toMatchObject({ name: 'Office', versions: [OFFICE_HOURS] });
+  expect((await edit(company, { name: 'Office' })).body).toMatchObject({
+    name: 'Office',
+    versions: [OFFICE_HOURS],
+  });
 });
 
 test('a schedule in use is archived and an unused one deleted', async () => {

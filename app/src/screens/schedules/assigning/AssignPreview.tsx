@@ -1,7 +1,5 @@
 import { listHolidays } from '@paband/core/api/holidays';
-import type { Schedule } from '@paband/core/api/schedules';
 import { MONDAY_FIRST } from '@paband/core/schedules/hours';
-import type { Assignment, WorkCalendar } from '@paband/core/schedules/model';
 import { mondayOf, rosterDay } from '@paband/core/schedules/roster';
 import { addDays, datesIn } from '@paband/core/time/dates';
 import type { ReactElement } from 'react';
@@ -16,30 +14,19 @@ import { formatDateRange, formatWeekday } from '../../../i18n/format';
 import { dayLook } from '../day-look';
 import { WeekStrip } from '../WeekStrip';
 import { dayText, scheduleName } from '../words';
+import { type Planned, plannedCalendar } from './planned-calendar';
+import { ShortRestNotice } from './ShortRestNotice';
 
 const WEEKS_SHOWN = [0, 1, 2, 3];
+const DAYS_CHECKED = 90;
 
-interface Props {
-  added: Assignment;
-  /** What one person already has. Left out for a group, whose other days are then blank. */
-  held?: Assignment[];
-  schedules: readonly Schedule[];
-}
-
-export function AssignPreview({ added, held, schedules }: Props): ReactElement {
+export function AssignPreview(planned: Planned): ReactElement {
+  const { added, schedules } = planned;
   const { t } = useTranslation('schedules');
   const monday = mondayOf(added.from);
   const shown = { from: monday, to: addDays(monday, WEEKS_SHOWN.length * 7 - 1) };
   const holidays = useApiQuery(listHolidays, { query: shown }).data?.items ?? [];
-  const calendar: WorkCalendar = {
-    schedules: Object.fromEntries(schedules.map(({ id, versions = [] }) => [id, versions])),
-    assignments: [...(held ?? []), added],
-    holidays: holidays.map(holiday => holiday.date),
-    leaves: [],
-    joinedOn: held ? null : added.from,
-    leftOn: held ? null : added.to,
-    trackedFrom: null,
-  };
+  const calendar = plannedCalendar(planned, holidays);
   const days = datesIn(shown).map(date => rosterDay(calendar, date));
   const legend = new Map(
     days
@@ -51,42 +38,51 @@ export function AssignPreview({ added, held, schedules }: Props): ReactElement {
   );
 
   return (
-    <Card padding="sm" gap="xs">
-      <Stack gap="none" padding="sm">
-        <Text variant="heading" heading={2}>
-          {t('assign.preview')}
-        </Text>
-        <Text color="muted">{formatDateRange(shown)}</Text>
-      </Stack>
-      <Row gap="none" aria-hidden>
-        {MONDAY_FIRST.map(weekday => (
-          <Text
-            key={weekday}
-            variant="caption"
-            color="muted"
-            align="center"
-            numberOfLines={1}
-            style={{ flex: 1 }}
-          >
-            {formatWeekday(weekday)}
+    <>
+      <Card padding="sm" gap="xs">
+        <Stack gap="none" padding="sm">
+          <Text variant="heading" heading={2}>
+            {t('assign.preview')}
           </Text>
+          <Text color="muted">{formatDateRange(shown)}</Text>
+        </Stack>
+        <Row gap="none" aria-hidden>
+          {MONDAY_FIRST.map(weekday => (
+            <Text
+              key={weekday}
+              variant="caption"
+              color="muted"
+              align="center"
+              numberOfLines={1}
+              style={{ flex: 1 }}
+            >
+              {formatWeekday(weekday)}
+            </Text>
+          ))}
+        </Row>
+        {WEEKS_SHOWN.map(week => (
+          <WeekStrip
+            key={week}
+            days={days.slice(week * 7, week * 7 + 7)}
+            headingOf={date => String(Number(date.slice(8)))}
+          />
         ))}
-      </Row>
-      {WEEKS_SHOWN.map(week => (
-        <WeekStrip
-          key={week}
-          days={days.slice(week * 7, week * 7 + 7)}
-          headingOf={date => String(Number(date.slice(8)))}
-        />
-      ))}
-      <Stack gap="xs" padding="sm">
-        {[...legend].map(([text, day]) => (
-          <Row key={text}>
-            <Icon {...dayLook(day)} size={16} />
-            <Text color="muted">{text}</Text>
-          </Row>
-        ))}
-      </Stack>
-    </Card>
+        <Stack gap="xs" padding="sm">
+          {[...legend].map(([text, day]) => (
+            <Row key={text}>
+              <Icon {...dayLook(day)} size={16} />
+              <Text color="muted">{text}</Text>
+            </Row>
+          ))}
+        </Stack>
+      </Card>
+      <ShortRestNotice
+        calendar={calendar}
+        range={{
+          from: added.from,
+          to: added.to ? addDays(added.to, 1) : addDays(added.from, DAYS_CHECKED),
+        }}
+      />
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { createGroupAssignment, groupAssignmentInput } from '@paband/core/api/assignments';
 import { getEmployee } from '@paband/core/api/employees';
 import type { Schedule } from '@paband/core/api/schedules';
+import { rotationPresets } from '@paband/core/schedules/rotations';
 import { localDate } from '@paband/core/time/dates';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,6 @@ import { NoSchedules } from '../plans/NoSchedules';
 import { SideBySide } from '../SideBySide';
 import { useSchedules } from '../useSchedules';
 import { AssignOutlook } from './AssignOutlook';
-import { rotationPresets } from './rotation-presets';
 import { RotationBuilder } from './RotationBuilder';
 
 type Params = NonNullable<ScreenParams['Assign']>;
@@ -61,14 +61,19 @@ function AssignForm({
     },
   );
   const [pattern, setPattern] = useState<(typeof PATTERNS)[number]>('schedule');
+  const [lastChosen, setLastChosen] = useState<string>();
 
   function choosePattern(next: typeof pattern): void {
     if (next === pattern) return;
-    const [preset] = next === 'rotation' ? rotationPresets(active) : [];
+    const chosen = form.getValues('scheduleId') ?? lastChosen;
+    const presets = next === 'rotation' ? rotationPresets(active, chosen) : [];
+    const preset =
+      presets.find(({ rotation }) => rotation.some(step => step.scheduleId === chosen)) ??
+      presets[0];
+    setLastChosen(chosen);
     form.setValue('rotation', preset?.rotation ?? null);
     form.setValue('everyDay', preset?.everyDay ?? false);
-    form.setValue('scheduleId', preset ? null : (scheduleId ?? null));
-    form.clearErrors(['rotation', 'scheduleId']);
+    form.setValue('scheduleId', preset ? null : (chosen ?? null));
     setPattern(next);
   }
 
@@ -83,7 +88,11 @@ function AssignForm({
             onChange={choosePattern}
           />
           {pattern === 'rotation' ? (
-            <RotationBuilder form={form} schedules={active} />
+            <RotationBuilder
+              form={form}
+              schedules={active}
+              presets={rotationPresets(active, lastChosen)}
+            />
           ) : (
             <SelectField
               form={form}

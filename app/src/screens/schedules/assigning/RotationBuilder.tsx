@@ -1,7 +1,9 @@
-import { type GroupAssignmentInput, MAX_ROTATION_STEPS } from '@paband/core/api/assignments';
+import type { GroupAssignmentInput } from '@paband/core/api/assignments';
 import type { Schedule } from '@paband/core/api/schedules';
 import type { RotationStep } from '@paband/core/schedules/model';
+import { MAX_ROTATION_STEPS, type RotationPreset } from '@paband/core/schedules/rotations';
 import Plus from 'lucide-react-native/icons/plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
@@ -20,13 +22,13 @@ import { Stack } from '../../../components/layout/Stack';
 import { Text } from '../../../components/texts/Text';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { inWords } from '../../../i18n/error-text';
-import { rotationPresets } from './rotation-presets';
 
 const FEWEST_STEPS = 2;
 
 interface Props {
   form: SchemaForm<GroupAssignmentInput>;
   schedules: readonly Schedule[];
+  presets: readonly RotationPreset[];
 }
 
 function sameSteps(a: readonly RotationStep[], b: readonly RotationStep[]): boolean {
@@ -36,14 +38,13 @@ function sameSteps(a: readonly RotationStep[], b: readonly RotationStep[]): bool
   );
 }
 
-export function RotationBuilder({ form, schedules }: Props): ReactElement {
+export function RotationBuilder({ form, schedules, presets }: Props): ReactElement {
   const { t } = useTranslation('schedules');
   const { control } = form;
-  const { fields, append, remove, replace } = useFieldArray({ control, name: 'rotation' });
+  const { fields, append, move, remove, replace } = useFieldArray({ control, name: 'rotation' });
   const steps = useWatch({ control, name: 'rotation' }) ?? [];
   const { errors } = useFormState({ control, name: 'rotation' });
   const fault = errors.rotation?.root?.message ?? errors.rotation?.message;
-  const presets = rotationPresets(schedules);
   const cycle = steps.reduce((days, step) => days + (Number(step.days) || 0), 0);
 
   function applyPreset([key]: string[]): void {
@@ -92,16 +93,24 @@ export function RotationBuilder({ form, schedules }: Props): ReactElement {
         </Card>
       ))}
       <FieldError error={fault && inWords(fault)} />
-      <Row justify="between" wrap>
-        <Text color="muted">{t('rotation.cycle', { days: cycle })}</Text>
+      <Text color="muted">{t('rotation.cycle', { days: cycle })}</Text>
+      <Row wrap>
         {fields.length < MAX_ROTATION_STEPS && (
           <Button
-            variant="link"
+            compact
+            variant="secondary"
             icon={Plus}
             label={t('rotation.add')}
             onPress={() => append({ scheduleId: null, days: 1 }, { shouldFocus: false })}
           />
         )}
+        <Button
+          compact
+          variant="secondary"
+          icon={RotateCw}
+          label={t('rotation.turn')}
+          onPress={() => move(0, fields.length - 1)}
+        />
       </Row>
       <ToggleField
         form={form}

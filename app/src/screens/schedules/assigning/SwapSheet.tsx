@@ -1,9 +1,9 @@
-import { createAssignment } from '@paband/core/api/assignments';
+import { createAssignment, listAssignments } from '@paband/core/api/assignments';
 import type { RosterRow } from '@paband/core/api/roster';
 import { hoursOnWeekday } from '@paband/core/schedules/hours';
 import type { RosterDay } from '@paband/core/schedules/roster';
 import { versionOn } from '@paband/core/schedules/versions';
-import { weekdayOf } from '@paband/core/time/dates';
+import { addDays, weekdayOf } from '@paband/core/time/dates';
 import Minus from 'lucide-react-native/icons/minus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,12 +18,15 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { Sheet } from '../../../components/modals/Sheet';
 import { Text } from '../../../components/texts/Text';
 import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useApiQuery } from '../../../hooks/useApiQuery';
 import { errorText } from '../../../i18n/error-text';
 import { formatDay } from '../../../i18n/format';
 import { go } from '../../../navigation/go';
 import { shiftIcon } from '../day-look';
 import { useSchedules } from '../useSchedules';
 import { hoursText } from '../words';
+import { plannedCalendar } from './planned-calendar';
+import { ShortRestNotice } from './ShortRestNotice';
 
 export interface Swap {
   row: RosterRow;
@@ -36,11 +39,14 @@ function SwapChoices({ row, day, onDone }: Swap & { onDone: () => void }): React
   const [chosen, setChosen] = useState(current);
   const schedules = useSchedules();
   const assign = useApiMutation(createAssignment);
+  const held = useApiQuery(listAssignments, { params: { id: row.employeeId } }).data?.items;
+  const dates = { from: day.date, to: day.date };
+  const added = { id: 'new', ...dates, scheduleId: chosen, rotation: null, everyDay: true };
 
   function save(): void {
     const duty = chosen ? { scheduleId: chosen, everyDay: true } : { daysOff: true };
     assign.mutate(
-      { params: { id: row.employeeId }, body: { ...duty, from: day.date, to: day.date } },
+      { params: { id: row.employeeId }, body: { ...duty, ...dates } },
       {
         onSuccess() {
           toast.success(t('swap.done'));
@@ -68,7 +74,7 @@ function SwapChoices({ row, day, onDone }: Swap & { onDone: () => void }): React
               {items
                 .filter(schedule => !schedule.archived || schedule.id === current)
                 .map(schedule => {
-                  const plan = versionOn(schedule.versions ?? [], day.date) ?? schedule;
+                  const plan = versionOn(schedule.versions, day.date) ?? schedule;
                   const hours = hoursOnWeekday(plan, weekdayOf(day.date)) ?? plan;
                   return (
                     <ListRow
@@ -91,6 +97,10 @@ function SwapChoices({ row, day, onDone }: Swap & { onDone: () => void }): React
           </View>
         )}
       </QueryView>
+      <ShortRestNotice
+        calendar={plannedCalendar({ added, held, schedules: schedules.data?.items ?? [] })}
+        range={{ from: day.date, to: addDays(day.date, 1) }}
+      />
       {assign.error && <Banner tone="danger" message={errorText(assign.error)} />}
       <Button
         label={t('swap.save')}

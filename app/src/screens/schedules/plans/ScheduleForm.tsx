@@ -59,17 +59,19 @@ function KindPicker({ form }: { form: PlanForm }): ReactElement {
     if (next === kind) return;
     for (const field of ['start', 'end', 'gap', 'breakMin'] as const) {
       form.setValue(field, TYPICAL_HOURS[next][field]);
-      form.clearErrors(field);
     }
   }
 
   return (
-    <Segmented
-      label={t('form.kind')}
-      options={SHIFT_KINDS.map(value => ({ value, label: t(`kind.${value}`) }))}
-      value={kind}
-      onChange={choose}
-    />
+    <>
+      <Segmented
+        label={t('form.kind')}
+        options={SHIFT_KINDS.map(value => ({ value, label: t(`kind.${value}`) }))}
+        value={kind}
+        onChange={choose}
+      />
+      {kind === 'fullDay' && <Banner message={t('form.fullDayHint')} />}
+    </>
   );
 }
 

@@ -5,6 +5,7 @@ import {
   type ScheduleDetail,
 } from '@paband/core/api/schedules';
 import Archive from 'lucide-react-native/icons/archive';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
@@ -86,16 +87,22 @@ function Facts({ schedule }: { schedule: ScheduleDetail }): ReactElement {
         <KeyValue label={t('form.grace')} value={formatDuration(schedule.graceMin)} />
       </Card>
       {schedule.versions.length > 1 && <VersionList schedule={schedule} />}
-      {!schedule.archived && (
-        <ListCard>
+      <ListCard>
+        <ListRow
+          role="link"
+          icon={CalendarRange}
+          title={t('detail.seeRoster')}
+          onPress={() => go.to('Roster', { scheduleId: schedule.id })}
+        />
+        {!schedule.archived && (
           <ListRow
             danger
             icon={Archive}
             title={t(schedule.headcount > 0 ? 'detail.archive' : 'remove')}
             onPress={() => askToRemove().catch(toast.failure)}
           />
-        </ListCard>
-      )}
+        )}
+      </ListCard>
     </Stack>
   );
 }

@@ -21,7 +21,7 @@ import { NoSchedules } from './NoSchedules';
 
 export function SchedulesScreen(): ReactElement {
   const { t } = useTranslation('schedules');
-  const schedules = useSchedules();
+  const schedules = useSchedules({ detailed: true });
   const columns: Column<Schedule>[] = [
     { title: t('form.name'), flex: 1.3, render: schedule => schedule.name },
     { title: t('list.hours'), flex: 1.6, onCard: 'subtitle', render: hoursText },

@@ -36,7 +36,6 @@ export function WeekdayFields({ form }: { form: SchemaForm<ScheduleEdit> }): Rea
           overrides?.find(one => one.weekday === weekday) ?? { weekday, ...bareHours(usual) },
       ),
     );
-    form.clearErrors('overrides');
   }
 
   function setWorking(weekdays: number[]): void {

@@ -1,9 +1,9 @@
 import type { Holiday } from '@paband/core/api/holidays';
-import type { Roster, RosterRow } from '@paband/core/api/roster';
+import type { Roster, RosterCover, RosterRow } from '@paband/core/api/roster';
 import type { Schedule } from '@paband/core/api/schedules';
 import type { RosterDay } from '@paband/core/schedules/roster';
 import { type LocalDate, localDate } from '@paband/core/time/dates';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -26,15 +26,26 @@ const styles = StyleSheet.create({
   content: { borderRadius: RADIUS.tile, flexGrow: 1, justifyContent: 'center', padding: 6 },
 });
 
-interface Props {
-  roster: Roster;
-  dates: readonly LocalDate[];
+interface RowProps {
   schedules: readonly Schedule[];
   onOpen: (row: RosterRow) => void;
   onSwap?: (swap: Swap) => void;
 }
 
-function DayHeading({ date, holiday }: { date: LocalDate; holiday?: Holiday }): ReactElement {
+interface Props extends RowProps {
+  roster: Roster;
+  cover?: RosterCover;
+  dates: readonly LocalDate[];
+}
+
+interface HeadingProps {
+  date: LocalDate;
+  holiday?: Holiday;
+  onDuty?: number;
+}
+
+function DayHeading({ date, holiday, onDuty }: HeadingProps): ReactElement {
+  const { t } = useTranslation('schedules');
   const isToday = date === localDate(Date.now());
   return (
     <View style={styles.content}>
@@ -45,11 +56,9 @@ function DayHeading({ date, holiday }: { date: LocalDate; holiday?: Holiday }): 
       >
         {formatDay(date)}
       </Text>
-      {holiday && (
-        <Text variant="caption" numberOfLines={2}>
-          {holiday.name}
-        </Text>
-      )}
+      <Text variant="caption" numberOfLines={2}>
+        {holiday?.name ?? t('roster.onDuty', { people: onDuty ?? '…' })}
+      </Text>
     </View>
   );
 }
@@ -95,7 +104,42 @@ function DayCell({ name, day, schedules, onPress }: CellProps): ReactElement {
   );
 }
 
-export function RosterGrid({ roster, dates, schedules, onOpen, onSwap }: Props): ReactElement {
+// Opening a day, or loading more people, must not draw every cell again.
+const EmployeeWeek = memo(function EmployeeWeek({
+  row,
+  schedules,
+  onOpen,
+  onSwap,
+}: RowProps & { row: RosterRow }): ReactElement {
+  const { t } = useTranslation('schedules');
+  const { colors } = useTheme();
+  return (
+    <View role="row" style={[styles.row, { borderColor: colors.divider, borderTopWidth: 1 }]}>
+      <View role="rowheader" style={styles.name}>
+        <Touchable onPress={() => onOpen(row)} style={styles.content}>
+          <Text weight="medium" numberOfLines={2}>
+            {row.name}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {t('roster.summary', { code: row.code, total: totalText(row.days) })}
+          </Text>
+        </Touchable>
+      </View>
+      {row.days.map(day => (
+        <View key={day.date} role="cell" style={styles.day}>
+          <DayCell
+            name={row.name}
+            day={day}
+            schedules={schedules}
+            onPress={onSwap && (() => onSwap({ row, day }))}
+          />
+        </View>
+      ))}
+    </View>
+  );
+});
+
+export function RosterGrid({ roster, cover, dates, ...forRows }: Props): ReactElement {
   const { t } = useTranslation(['schedules', 'common']);
   const { colors } = useTheme();
   return (
@@ -109,39 +153,18 @@ export function RosterGrid({ roster, dates, schedules, onOpen, onSwap }: Props):
               </Text>
             </View>
           </View>
-          {dates.map(date => (
+          {dates.map((date, i) => (
             <View key={date} role="columnheader" style={styles.day}>
-              <DayHeading date={date} holiday={roster.holidays.find(one => one.date === date)} />
+              <DayHeading
+                date={date}
+                holiday={roster.holidays.find(one => one.date === date)}
+                onDuty={cover?.days[i]?.onDuty}
+              />
             </View>
           ))}
         </View>
         {roster.items.map(row => (
-          <View
-            key={row.employeeId}
-            role="row"
-            style={[styles.row, { borderColor: colors.divider, borderTopWidth: 1 }]}
-          >
-            <View role="rowheader" style={styles.name}>
-              <Touchable onPress={() => onOpen(row)} style={styles.content}>
-                <Text weight="medium" numberOfLines={2}>
-                  {row.name}
-                </Text>
-                <Text variant="caption" color="muted" numberOfLines={1}>
-                  {t('roster.summary', { code: row.code, total: totalText(row.days) })}
-                </Text>
-              </Touchable>
-            </View>
-            {row.days.map(day => (
-              <View key={day.date} role="cell" style={styles.day}>
-                <DayCell
-                  name={row.name}
-                  day={day}
-                  schedules={schedules}
-                  onPress={onSwap && (() => onSwap({ row, day }))}
-                />
-              </View>
-            ))}
-          </View>
+          <EmployeeWeek key={row.employeeId} row={row} {...forRows} />
         ))}
       </View>
     </Card>

@@ -1,18 +1,17 @@
-import { getRoster, type Roster, type RosterRow } from '@paband/core/api/roster';
+import { getRoster, getRosterCover, type Roster, type RosterRow } from '@paband/core/api/roster';
 import { weekFrom } from '@paband/core/schedules/roster';
 import { datesIn } from '@paband/core/time/dates';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderAction } from '../../../components/buttons/HeaderAction';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
-import { SearchBox } from '../../../components/inputs/SearchBox';
 import { Grid } from '../../../components/layout/Grid';
 import { Page } from '../../../components/layout/Page';
-import { LocationFilter } from '../../../components/people/LocationFilter';
 import { useApiList } from '../../../hooks/useApiList';
+import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useWide } from '../../../hooks/useWide';
 import { useAudiences } from '../../../navigation/audience';
 import { go } from '../../../navigation/go';
@@ -21,13 +20,17 @@ import { type Swap, SwapSheet } from '../assigning/SwapSheet';
 import { ShowMore } from '../ShowMore';
 import { useSchedules } from '../useSchedules';
 import { RosterCards } from './RosterCards';
+import { RosterFilters } from './RosterFilters';
 import { RosterGrid } from './RosterGrid';
 import { weekShown } from './weeks';
 import { WeekSwitcher } from './WeekSwitcher';
 
+const ROWS_AT_A_TIME = 25;
+
 export function RosterScreen({
   week,
   locationId,
+  scheduleId,
 }: NonNullable<ScreenParams['Roster']>): ReactElement {
   const { t } = useTranslation(['schedules', 'common']);
   const wide = useWide();
@@ -35,15 +38,19 @@ export function RosterScreen({
   const [search, setSearch] = useState<string>();
   const [swap, setSwap] = useState<Swap>();
   const monday = weekShown(week);
-  const roster = useApiList(getRoster, { query: { from: monday, locationId, search } });
+  const query = { from: monday, locationId, scheduleId, search };
+  const roster = useApiList(getRoster, { query: { ...query, limit: ROWS_AT_A_TIME } });
+  const cover = useApiQuery(getRosterCover, { query });
   const schedules = useSchedules().data?.items ?? [];
 
-  const open = (row: RosterRow): void =>
-    go.to('EmployeeSchedule', { id: row.employeeId, week: monday });
+  const open = useCallback(
+    (row: RosterRow) => go.to('EmployeeSchedule', { id: row.employeeId, week: monday }),
+    [monday],
+  );
 
   function rows(data: Roster): ReactElement {
     if (data.items.length === 0) {
-      const why = search || locationId ? 'noMatch' : 'empty';
+      const why = search || locationId || scheduleId ? 'noMatch' : 'empty';
       return (
         <EmptyState
           icon={CalendarRange}
@@ -52,10 +59,11 @@ export function RosterScreen({
         />
       );
     }
-    if (!wide) return <RosterCards roster={data} onOpen={open} />;
+    if (!wide) return <RosterCards roster={data} cover={cover.data} onOpen={open} />;
     return (
       <RosterGrid
         roster={data}
+        cover={cover.data}
         dates={datesIn(weekFrom(monday))}
         schedules={schedules}
         onOpen={open}
@@ -67,7 +75,7 @@ export function RosterScreen({
   return (
     <Page
       width="full"
-      onRefresh={roster.refetch}
+      onRefresh={() => Promise.all([roster.refetch(), cover.refetch()])}
       actions={
         isAdmin && (
           <HeaderAction
@@ -79,10 +87,14 @@ export function RosterScreen({
         )
       }
     >
-      <Grid minWidth={240}>
+      <Grid minWidth={380}>
         <WeekSwitcher monday={monday} onChange={next => go.setParams({ week: next })} />
-        <SearchBox label={t('roster.search')} onSearch={text => setSearch(text || undefined)} />
-        <LocationFilter value={locationId} onChange={id => go.setParams({ locationId: id })} />
+        <RosterFilters
+          schedules={schedules}
+          scheduleId={scheduleId}
+          locationId={locationId}
+          onSearch={setSearch}
+        />
       </Grid>
       <QueryView query={roster}>{rows}</QueryView>
       <ShowMore query={roster} />
