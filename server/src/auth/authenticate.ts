@@ -1,6 +1,6 @@
 import { HOUR, type Instant } from '@paband/core/time/dates';
 import type { Caller, Kiosk, Person } from '../access/caller';
-import type { CompanyDb } from '../database/company-db';
+import { prepare, type CompanyDb } from '../database/company-db';
 import { Problem } from '../http/problem';
 import type { Services } from '../services';
 import { readAccessToken } from './access-tokens';
@@ -12,12 +12,22 @@ export function isShutOut(endedAt: Instant | null, now: Instant): boolean {
   return endedAt !== null && now >= endedAt + LAST_SYNC_WINDOW;
 }
 
-async function personOf(db: CompanyDb, sessionId: string): Promise<Person | undefined> {
-  const user = await db
+const userOfSession = prepare((db, { sessionId }: { sessionId: string }) =>
+  db
     .selectFrom('users')
     .select(['id', 'role', 'name', 'employeeId', 'disabledAt'])
-    .where('id', '=', db.selectFrom('sessions').select('userId').where('id', '=', sessionId))
-    .executeTakeFirst();
+    .where('id', '=', db.selectFrom('sessions').select('userId').where('id', '=', sessionId)),
+);
+
+const deviceOfSession = prepare((db, { sessionId }: { sessionId: string }) =>
+  db
+    .selectFrom('devices')
+    .select(['id', 'name', 'locationId', 'unpairedAt'])
+    .where('id', '=', db.selectFrom('sessions').select('deviceId').where('id', '=', sessionId)),
+);
+
+async function personOf(db: CompanyDb, sessionId: string): Promise<Person | undefined> {
+  const [user] = await db.run(userOfSession, { sessionId });
   return (
     user && {
       kind: user.disabledAt === null ? user.role : 'leaver',
@@ -32,11 +42,7 @@ async function personOf(db: CompanyDb, sessionId: string): Promise<Person | unde
 }
 
 async function kioskOf(db: CompanyDb, sessionId: string): Promise<Kiosk | undefined> {
-  const device = await db
-    .selectFrom('devices')
-    .select(['id', 'name', 'locationId', 'unpairedAt'])
-    .where('id', '=', db.selectFrom('sessions').select('deviceId').where('id', '=', sessionId))
-    .executeTakeFirst();
+  const [device] = await db.run(deviceOfSession, { sessionId });
   return (
     device && {
       kind: device.unpairedAt === null ? 'kiosk' : 'former_kiosk',

@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 import type {
+  Compilable,
   DeleteQueryBuilder,
   DeleteResult,
   Insertable,
@@ -10,6 +11,7 @@ import type {
   UpdateQueryBuilder,
   UpdateResult,
 } from 'kysely';
+import { Prepared, type EarlyResult } from './prepared';
 import type { Tables } from './tables';
 
 /** The tables whose rows belong to a company. */
@@ -25,6 +27,12 @@ type AnyTable = Kysely<Record<string, { companyId: string }>>;
 // Keeps a statement under both databases' limits on bound values.
 const ROWS_PER_INSERT = 250;
 
+export function prepare<Values extends object, Row>(
+  build: (db: CompanyDb, values: Values) => Compilable<Row>,
+): Prepared<CompanyDb, Values, Row> {
+  return new Prepared(build);
+}
+
 /** A handle on one company's rows. Every query that it starts is already limited to them. */
 export class CompanyDb {
   readonly #sql: AnyTable;
@@ -32,6 +40,8 @@ export class CompanyDb {
   constructor(
     sql: Kysely<Tables> | AnyTable,
     readonly companyId: string,
+    /** What `sql` is a transaction of. */
+    private readonly database: object = sql,
   ) {
     this.#sql = sql as AnyTable;
   }
@@ -65,8 +75,35 @@ export class CompanyDb {
     for (const some of chunk(rows, ROWS_PER_INSERT)) await this.insert(table, ...some).execute();
   }
 
+  /** In a transaction, statements take effect in the order of these calls, awaited or not. */
+  async run<Values extends object, Row>(
+    statement: Prepared<CompanyDb, Values, Row>,
+    values: NoInfer<Values>,
+  ): Promise<Row[]> {
+    const { coming, rows } = await this.#start(statement, values);
+    return coming ?? rows;
+  }
+
+  /** Saves a round trip in a transaction, which fails as a whole if this write does. */
+  async write<Values extends object>(
+    statement: Prepared<CompanyDb, Values, unknown>,
+    values: NoInfer<Values>,
+  ): Promise<void> {
+    await this.#start(statement, values);
+  }
+
   /** Use only the handle given to `work`: on SQLite any other waits for it forever. */
   transaction<T>(work: (tx: CompanyDb) => Promise<T>): Promise<T> {
-    return this.#sql.transaction().execute(tx => work(new CompanyDb(tx, this.companyId)));
+    const { companyId, database } = this;
+    return this.#sql.transaction().execute(tx => work(new CompanyDb(tx, companyId, database)));
+  }
+
+  #start<Values extends object, Row>(
+    statement: Prepared<CompanyDb, Values, Row>,
+    values: Values,
+  ): Promise<EarlyResult<Row>> {
+    const { companyId, database } = this;
+    const open = (id: string): CompanyDb => new CompanyDb(this.#sql, id);
+    return this.#sql.executeQuery(statement.bind(database, open, { ...values, companyId }));
   }
 }

@@ -1,6 +1,7 @@
 import { PostgresDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { pipelinedDriver } from './postgres-driver';
 
 function safeInteger(digits: string): number {
   const value = Number(digits);
@@ -13,10 +14,17 @@ export function postgresDialect(url: string, log: Logger): Dialect {
   types.setTypeParser(pg.types.builtins.INT8, safeInteger);
   types.setTypeParser(pg.types.builtins.NUMERIC, safeInteger);
 
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    pipeline: true,
+    connectionTimeoutMillis: 10_000,
+  });
   // An unheard error event would end the process whenever the database restarts.
   const noteLoss = (err: Error): void => log.warn({ err }, 'Lost a database connection');
   pool.on('error', noteLoss);
   pool.on('connect', client => client.on('error', noteLoss));
-  return new PostgresDialect({ pool });
+  return new (class extends PostgresDialect {
+    override createDriver = () => pipelinedDriver(pool);
+  })({ pool });
 }
