@@ -61,6 +61,7 @@ const punchDetailShape = punchShape.shape({
   reviewerName: str.nullable(),
   reviewedAt: str.nullable(),
   hasEnrollmentPhoto: bool,
+  hasRecording: bool,
 });
 export type PunchDetail = InferType<typeof punchDetailShape>;
 
@@ -80,4 +81,13 @@ export const getPunchPhoto = endpoint({
   allow: PEOPLE,
   params: byId,
   download: ['image/jpeg'],
+});
+
+export const getPunchRecording = endpoint({
+  method: 'GET',
+  path: '/punches/:id/recording',
+  summary: "A punch's voice recording",
+  allow: PEOPLE,
+  params: byId,
+  download: ['audio/mp4', 'audio/webm', 'audio/ogg', 'audio/wav'],
 });

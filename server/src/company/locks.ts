@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { Instant } from '@paband/core/time/dates';
 import { sql } from 'kysely';
-import type { CompanyDb } from '../database/company-db';
+import { prepare, type CompanyDb } from '../database/company-db';
 import { found } from '../http/problem';
 import type { EmployeeRow } from '../people/tables';
 
@@ -9,20 +10,25 @@ import type { EmployeeRow } from '../people/tables';
 
 const nextVersion = sql<number>`"version" + 1`;
 
-/** The first step of a transaction that can change one employee's hours or pay. */
+const employeeLock = prepare((db, { id, heardAt }: { id: string; heardAt: Instant | null }) =>
+  db
+    .update('employees')
+    .set({ version: nextVersion, lastHeardAt: sql`coalesce(${heardAt}, "lastHeardAt")` })
+    .where('id', '=', id)
+    .returningAll(),
+);
+
+/**
+ * The first step of a transaction that can change one employee's hours or pay. `heardAt` notes,
+ * in the same write, that their phone has reached the server.
+ */
 export async function lockEmployee(
   tx: CompanyDb,
-  employeeId: string,
-  changes?: Partial<EmployeeRow>,
+  id: string,
+  heardAt: Instant | null = null,
 ): Promise<EmployeeRow> {
-  return found(
-    await tx
-      .update('employees')
-      .set({ ...changes, version: nextVersion })
-      .where('id', '=', employeeId)
-      .returningAll()
-      .executeTakeFirst(),
-  );
+  const [employee] = await tx.run(employeeLock, { id, heardAt });
+  return found(employee);
 }
 
 /**

@@ -5,10 +5,16 @@ import { chunk, groupBy, omit } from 'es-toolkit';
 import { assertUnlocked, companyFacts, type CompanyFacts } from '../company/facts';
 import { lockEmployee } from '../company/locks';
 import { toJson } from '../database/columns';
-import type { CompanyDb } from '../database/company-db';
+import { prepare, type CompanyDb } from '../database/company-db';
 import type { EmployeeRow } from '../people/tables';
 import { shiftSourcesOf } from '../schedules/calendars';
-import { saveStandings, selectSequence, selectStandings } from './sequence-rows';
+import {
+  readHistory,
+  saveStandings,
+  selectSequence,
+  selectStandings,
+  type History,
+} from './sequence-rows';
 import { isInSequence, judgeStandings, type Rulebook, type SequenceRow } from './standing';
 import type { PunchRow } from './tables';
 
@@ -37,6 +43,8 @@ export interface Decision {
 
 type Entered = Pick<PunchRow, 'type' | 'at' | 'receivedAt' | 'source'> & Partial<PunchDraft>;
 
+const insertPunch = prepare((db, row: PunchRow) => db.insert('punches', row));
+
 function rulebookOf(facts: CompanyFacts, employee: Rejudged): Rulebook {
   return {
     sources: shiftSourcesOf(facts, employee),
@@ -49,9 +57,9 @@ function rulebookOf(facts: CompanyFacts, employee: Rejudged): Rulebook {
 export async function openLedger(
   tx: CompanyDb,
   employeeId: string,
-  changes?: Partial<EmployeeRow>,
+  heardAt?: Instant,
 ): Promise<Ledger> {
-  const employee = await lockEmployee(tx, employeeId, changes);
+  const employee = await lockEmployee(tx, employeeId, heardAt);
   return { tx, employee, facts: await companyFacts(tx, employee.companyRevision) };
 }
 
@@ -101,24 +109,26 @@ export function asAccepted({ facts }: Ledger, punch: PunchRow, decision: Decisio
 
 /**
  * Stores new punches, overwrites changed ones, and judges again every punch that they can affect.
- * Gives them back as they now stand, those added first.
+ * Gives them back as they now stand, those added first. `history` saves a query if it was read under
+ * the lock, and no punch has changed since.
  */
 export async function postPunches(
   { tx, employee, facts }: Ledger,
   { add = [], change = [] }: { add?: PunchDraft[]; change?: PunchDraft[] },
+  history?: History,
 ): Promise<PunchRow[]> {
   const entries = [...add, ...change];
   if (entries.length === 0) return [];
   const changedAt = Math.min(...entries.map(({ at }) => at));
-  const stored = await selectStandings(tx)
-    .where('employeeId', '=', employee.id)
-    .where('at', '>=', changedAt - LOOK_BACK)
-    .execute();
+  const { rows: stored } =
+    history && history.changedAt <= changedAt
+      ? history
+      : await readHistory(tx, employee.id, changedAt);
   const others = stored.filter(row => !change.some(({ id }) => id === row.id));
   const rules = rulebookOf(facts, employee);
   const { placed, changes } = judgeStandings(rules, others, entries, changedAt);
 
-  await tx.insertMany('punches', placed.slice(0, add.length));
+  for (const row of placed.slice(0, add.length)) await tx.write(insertPunch, row);
   for (const row of placed.slice(add.length)) {
     const values = omit(row, ['companyId', 'id', 'employeeId']);
     await tx.update('punches').set(values).where('id', '=', row.id).execute();

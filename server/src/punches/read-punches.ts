@@ -81,5 +81,6 @@ export async function punchDetail(visit: Visit, id: string): Promise<PunchDetail
     reviewerName: await nameOf(db, 'users', punch.reviewerId),
     reviewedAt: toIsoOrNull(punch.reviewedAt),
     hasEnrollmentPhoto: (await enrollmentPhotoRef(db, employee.id)) !== undefined,
+    hasRecording: punch.voiceRef !== null,
   };
 }

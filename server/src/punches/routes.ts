@@ -1,8 +1,8 @@
 import { getClockFacts } from '@paband/core/api/clock';
-import { getPunch, getPunchPhoto, listPunches } from '@paband/core/api/punches';
+import { getPunch, getPunchPhoto, getPunchRecording, listPunches } from '@paband/core/api/punches';
 import { syncPunches } from '@paband/core/api/sync';
 import { route, type Route } from '../http/route';
-import { photoDownload } from '../verification/samples';
+import { sampleDownload } from '../verification/samples';
 import { clockFacts } from './clock-facts';
 import { noteContact } from './last-contact';
 import { pageOfPunches, punchDetail, punchInReach } from './read-punches';
@@ -18,7 +18,12 @@ export const punchRoutes: Route[] = [
 
   route(getPunchPhoto, async call => {
     const { punch } = await punchInReach(call, call.params.id);
-    return photoDownload(call.services.media, punch.photoRef);
+    return sampleDownload(call, punch.photoRef);
+  }),
+
+  route(getPunchRecording, async call => {
+    const { punch } = await punchInReach(call, call.params.id);
+    return sampleDownload(call, punch.voiceRef);
   }),
 
   route(getClockFacts, async call => {

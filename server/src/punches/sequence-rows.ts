@@ -1,6 +1,8 @@
+import { LOOK_BACK } from '@paband/core/attendance/rejudge';
+import type { Instant } from '@paband/core/time/dates';
 import { chunk, groupBy } from 'es-toolkit';
 import type { SelectQueryBuilder } from 'kysely';
-import type { CompanyDb } from '../database/company-db';
+import { prepare, type CompanyDb } from '../database/company-db';
 import type { Tables } from '../database/tables';
 import { SEQUENCE_COLUMNS, SEQUENCE_REASONS, type Restanding, type SequenceRow } from './standing';
 
@@ -10,6 +12,25 @@ type SequenceQuery = SelectQueryBuilder<Tables, 'punches', SequenceRow>;
 
 export function selectStandings(db: CompanyDb): SequenceQuery {
   return db.selectFrom('punches').select(SEQUENCE_COLUMNS);
+}
+
+/** What it takes to judge a change to one employee's punches at `changedAt`, or later. */
+export interface History {
+  changedAt: Instant;
+  rows: SequenceRow[];
+}
+
+const standingsSince = prepare((db, { employeeId, from }: { employeeId: string; from: Instant }) =>
+  selectStandings(db).where('employeeId', '=', employeeId).where('at', '>=', from),
+);
+
+export async function readHistory(
+  tx: CompanyDb,
+  employeeId: string,
+  changedAt: Instant,
+): Promise<History> {
+  const rows = await tx.run(standingsSince, { employeeId, from: changedAt - LOOK_BACK });
+  return { changedAt, rows };
 }
 
 /** `isInSequence`, as a query. */

@@ -36,12 +36,24 @@ export interface SampleCheck {
   result: Finding | 'refused' | 'unchecked';
 }
 
-function findingOf(db: CompanyDb, hash: string, { keep, ...match }: Match): Finding {
+function findingOf(
+  db: CompanyDb,
+  { employeeId, kind, punchId: ownerId }: SampleJob,
+  hash: string,
+  { keep, ...match }: Match,
+): Finding {
   // Two honest people can send the same bytes that show nobody: an empty file, a covered lens.
   const showsSomeone = keep && (match.score > 0 || match.hint === 'no_match');
   return {
     ...match,
-    file: keep && { ...keep, ref: newMediaRef(db.companyId) },
+    file: keep && {
+      ...keep,
+      ref: newMediaRef(db.companyId),
+      employeeId,
+      kind,
+      ownerId,
+      position: 0,
+    },
     identity: showsSomeone ? [hash, hashOf(keep.bytes)] : [],
   };
 }
@@ -86,7 +98,8 @@ export async function checkSamples(
     try {
       const template = await templateOnce(job);
       if (!template) return 'unchecked';
-      return findingOf(db, hash, await services.matchers[kind].match(bytes, template, { urgent }));
+      const match = await services.matchers[kind].match(bytes, template, { urgent });
+      return findingOf(db, job, hash, match);
     } catch (err) {
       if (err instanceof SampleRefused) return 'refused';
       services.log.warn({ err, kind }, 'A sample could not be checked, so its punch stays pending');

@@ -16,13 +16,7 @@ import { startTrackingIfAble } from '../people/tracking';
 import { findDoubles } from './doubles';
 import { removeEnrollment } from './enrollments';
 import { SampleRefused, type Enrolled } from './matcher';
-import {
-  claimHashes,
-  hashOf,
-  sweepDiscarded,
-  transactionWithFiles,
-  type SampleFile,
-} from './samples';
+import { claimHashes, hashOf, keepSamples, transactionWithFiles, type SampleFile } from './samples';
 import type { EnrollmentRow } from './tables';
 import { sealTemplate } from './templates';
 
@@ -70,17 +64,13 @@ async function saveEnrollment(
   row: EnrollmentRow,
   files: SampleFile[],
 ): Promise<void> {
-  const { id: ownerId, employeeId, kind, enrolledAt: createdAt } = row;
+  const { employeeId, kind } = row;
   const { name, deactivatedAt } = await lockEmployee(tx, employeeId);
   if (deactivatedAt !== null) throw new Problem(409, 'leaver_not_enrollable');
 
   await removeEnrollment(tx, employeeId, kind);
   await tx.insert('enrollments', row).execute();
-  const owner = { employeeId, kind, purpose: 'enrollment', ownerId, createdAt } as const;
-  await tx.insertMany(
-    'samples',
-    files.map(({ ref, mediaType }, position) => ({ ...owner, ref, mediaType, position })),
-  );
+  await keepSamples(tx, files, 'enrollment');
   await startTrackingIfAble(tx, employeeId, visit.now);
   await recordAudit(tx, visit, {
     action: 'enrollment_added',
@@ -111,15 +101,16 @@ export async function enrollEmployee(
     consentTakenBy: caller.userId,
     possibleDoubles: toJson(doubles),
   };
-  const files = keep.map(kept => ({ ...kept, ref: newMediaRef(db.companyId) }));
+  const files = keep.map((kept, position) => {
+    return { ...kept, ref: newMediaRef(db.companyId), employeeId, kind, ownerId: row.id, position };
+  });
   const claims = [...samples, ...keep.map(({ bytes }) => bytes)].map(bytes => ({
     hash: hashOf(bytes),
     ownerId: row.id,
   }));
-  await transactionWithFiles(services.media, db, files, async tx => {
+  await transactionWithFiles(services, db, files, async tx => {
     await saveEnrollment(visit, tx, row, files);
     await claimHashes(tx, claims);
   });
-  await sweepDiscarded(services, db);
   return row;
 }

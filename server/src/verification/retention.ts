@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { DAY, type Instant } from '@paband/core/time/dates';
+import { DAY, HOUR, type Instant } from '@paband/core/time/dates';
 import { LAST_SYNC_WINDOW } from '../auth/authenticate';
 import { holdCompany, lockEmployee } from '../company/locks';
 import type { CompanyDb } from '../database/company-db';
@@ -9,6 +9,7 @@ import { removeEnrollment } from './enrollments';
 import { discardSamples, sweepDiscarded } from './samples';
 
 const PUNCHES_PER_STEP = 200;
+const LONGEST_ARRIVAL = HOUR;
 
 async function forgetLeavers(db: CompanyDb, now: Instant): Promise<void> {
   const leftBy = now - LAST_SYNC_WINDOW;
@@ -75,6 +76,16 @@ async function expirePunchSamples(
   await expirePunchSamples(services, db, storedBy);
 }
 
+/** Left by a server that died between writing a file and storing its punch. */
+async function discardStrandedSamples(db: CompanyDb, now: Instant): Promise<void> {
+  await db
+    .update('samples')
+    .set({ purpose: 'discarded' })
+    .where('purpose', '=', 'arriving')
+    .where('createdAt', '<=', now - LONGEST_ARRIVAL)
+    .execute();
+}
+
 /** Deletes what may no longer be kept. Any number of servers may run it at once. */
 export async function runRetention(services: Services): Promise<void> {
   const { database, log } = services;
@@ -89,6 +100,7 @@ export async function runRetention(services: Services): Promise<void> {
       await settleAbandonedPunches(db, now);
       await forgetLeavers(db, now);
       await expirePunchSamples(services, db, now - retentionDays * DAY);
+      await discardStrandedSamples(db, now);
       await sweepDiscarded(services, db);
     } catch (err) {
       log.error({ err, companyId }, "A company's retention run failed");

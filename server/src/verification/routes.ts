@@ -13,7 +13,7 @@ import {
   presentEnrollment,
   withdrawConsent,
 } from './enrollments';
-import { photoDownload } from './samples';
+import { sampleDownload } from './samples';
 
 export const verificationRoutes: Route[] = [
   route(listEnrollments, async call => {
@@ -33,6 +33,6 @@ export const verificationRoutes: Route[] = [
 
   route(getEnrollmentPhoto, async call => {
     const { id } = await employeeInReach(call, call.params.id, 'attendance');
-    return photoDownload(call.services.media, await enrollmentPhotoRef(call.db, id));
+    return sampleDownload(call, await enrollmentPhotoRef(call.db, id));
   }),
 ];

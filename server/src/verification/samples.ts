@@ -1,18 +1,18 @@
 import { createHash } from 'node:crypto';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { omit, sortBy, uniqBy } from 'es-toolkit';
 import PQueue from 'p-queue';
 import type { CompanyDb } from '../database/company-db';
 import { found } from '../http/problem';
-import type { Download } from '../http/route';
+import type { Download, Visit } from '../http/route';
 import type { MediaStore } from '../media/media-store';
 import type { Services } from '../services';
-import type { KeptSample } from './matcher';
+import type { SampleRow } from './tables';
 
 const FILES_AT_ONCE = 8;
 const ROWS_PER_SWEEP = 200;
 
-export interface SampleFile extends KeptSample {
-  ref: string;
+export interface SampleFile extends Omit<SampleRow, 'companyId' | 'purpose' | 'createdAt'> {
+  bytes: Uint8Array;
 }
 
 export interface HashClaim {
@@ -30,27 +30,52 @@ async function forEachFile<T>(files: T[], work: (file: T) => Promise<void>): Pro
   await queue.addAll(files.map(file => () => work(file))).finally(() => queue.onIdle());
 }
 
-// It asks the database, because a commit that reported a failure may still have gone through.
-async function removeUnlisted(media: MediaStore, db: CompanyDb, refs: string[]): Promise<void> {
-  const listed = await db.selectFrom('samples').select('ref').where('ref', 'in', refs).execute();
-  const unlisted = refs.filter(ref => !listed.some(row => row.ref === ref));
-  await forEachFile(unlisted, ref => media.remove(ref));
+async function settleArriving(
+  db: CompanyDb,
+  files: SampleFile[],
+  purpose: SampleRow['purpose'],
+): Promise<number> {
+  const refs = files.map(({ ref }) => ref);
+  const { numUpdatedRows } = await db
+    .update('samples')
+    .set({ purpose })
+    .where('ref', 'in', refs)
+    .where('purpose', '=', 'arriving')
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
 }
 
-/** Makes the files durable, runs the transaction, then removes those that it did not list. */
+/** For the `work` of `transactionWithFiles`. */
+export async function keepSamples(
+  tx: CompanyDb,
+  files: SampleFile[],
+  purpose: 'punch' | 'enrollment',
+): Promise<void> {
+  const kept = await settleArriving(tx, files, purpose);
+  if (kept < files.length) throw new Error('A sample was swept away before it could be kept');
+}
+
+/**
+ * Makes the files durable, runs the transaction, then removes those that it did not keep. Their
+ * rows are written first, so a crash leaves no photo that the retention job cannot find.
+ */
 export async function transactionWithFiles<T>(
-  media: MediaStore,
+  services: Services,
   db: CompanyDb,
   files: SampleFile[],
   work: (tx: CompanyDb) => Promise<T>,
 ): Promise<T> {
   if (files.length === 0) return db.transaction(work);
-  const refs = files.map(({ ref }) => ref);
+  const arriving = { purpose: 'arriving', createdAt: services.now() } as const;
+  const rows = files.map(file => ({ ...omit(file, ['bytes']), ...arriving }));
+  await db.insertMany('samples', rows);
   try {
-    await forEachFile(files, ({ ref, bytes }) => media.put(ref, bytes));
+    await forEachFile(files, ({ ref, bytes }) => services.media.put(ref, bytes));
     return await db.transaction(work);
   } finally {
-    await removeUnlisted(media, db, refs);
+    // A commit whose answer was lost may still go through. This waits for it, and spares its files.
+    await settleArriving(db, files, 'discarded');
+    await sweepDiscarded(services, db);
   }
 }
 
@@ -109,6 +134,12 @@ export async function sweepDiscarded({ media, log }: Services, db: CompanyDb): P
   });
 }
 
-export async function photoDownload(media: MediaStore, ref?: string | null): Promise<Download> {
-  return { content: found(await media.get(found(ref))), mediaType: 'image/jpeg' };
+export async function sampleDownload(
+  { services, db }: Visit,
+  ref?: string | null,
+): Promise<Download> {
+  const sample = found(
+    await db.selectFrom('samples').selectAll().where('ref', '=', found(ref)).executeTakeFirst(),
+  );
+  return { content: found(await services.media.get(sample.ref)), mediaType: sample.mediaType };
 }

@@ -26,8 +26,8 @@ export interface SampleRow {
   employeeId: string;
   kind: BiometricKind;
   mediaType: string;
-  /** A `discarded` row stays until its file has been removed. */
-  purpose: 'punch' | 'enrollment' | 'discarded';
+  /** A row is `arriving` before its file is written, and `discarded` until that has been removed. */
+  purpose: 'arriving' | 'punch' | 'enrollment' | 'discarded';
   /** The punch or the enrollment. */
   ownerId: string;
   /** Its place among its owner's samples of this kind, from 0. */

@@ -5,7 +5,7 @@ import { groupBy, maxBy } from 'es-toolkit';
 import { isKiosk, type Caller } from '../../access/caller';
 import type { Visit } from '../../http/route';
 import { checkSamples, type SampleJob } from '../../verification/check-samples';
-import { sweepDiscarded, transactionWithFiles, type SampleFile } from '../../verification/samples';
+import { transactionWithFiles, type SampleFile } from '../../verification/samples';
 import { noteContact } from '../last-contact';
 import { identify, type Claim } from './identify';
 import { presentOutcome } from './outcome';
@@ -48,13 +48,12 @@ export async function handIn(visit: Visit<Caller>, batch: Batch): Promise<SyncRe
   const checked = await withChecks(visit, claims);
 
   for (const [employeeId, own] of Object.entries(groupBy(checked, claim => claim.employeeId))) {
-    const recorded = await transactionWithFiles(services.media, db, filesOf(own), tx =>
+    const recorded = await transactionWithFiles(services, db, filesOf(own), tx =>
       recordClaims(visit, tx, employeeId, own),
     );
     for (const [id, outcome] of recorded) outcomes.set(id, outcome);
   }
 
-  if (filesOf(checked).length > 0) await sweepDiscarded(services, db);
   // A phone's contact is otherwise noted by the lock that its punches took.
   if (isKiosk(caller) || claims.length === 0) await noteContact(visit);
   return batch.places.map(({ sentId, id }) =>

@@ -1,25 +1,32 @@
 import type { SentPunch } from '@paband/core/api/sync';
 import { judgeTime, type TimeVerdict } from '@paband/core/attendance/device-clock';
+import type { Instant } from '@paband/core/time/dates';
 import { isKiosk, type Caller } from '../../access/caller';
 import { ownEmployeeId } from '../../access/reach';
-import type { CompanyDb } from '../../database/company-db';
+import { prepare, type CompanyDb } from '../../database/company-db';
 import type { Visit } from '../../http/route';
-import { badgeHolderAt } from '../../kiosk/badges';
+import { badgeHolderAt, type Holder } from '../../kiosk/badge-holder';
 import type { PunchRow } from '../tables';
 import type { Outcome } from './outcome';
 import type { Incoming } from './read-batch';
 
 /** A punch that is still to be judged, and whose it is. */
-export interface Claim extends Incoming {
-  employeeId: string;
+export interface Claim extends Incoming, Holder {
   time: TimeVerdict;
 }
 
+const storedId = prepare((db, { id }: { id: string }) =>
+  db.selectFrom('punches').select('id').where('id', '=', id),
+);
+
+/** Nearly every id is new, so whole rows are asked for only once some are known to be there. */
 export async function storedAlready(
   db: CompanyDb,
   punches: Incoming[],
 ): Promise<Map<string, PunchRow>> {
-  const ids = punches.map(({ sent }) => sent.id);
+  const hits = await Promise.all(punches.map(({ sent: { id } }) => db.run(storedId, { id })));
+  const ids = hits.flat().map(({ id }) => id);
+  if (ids.length === 0) return new Map();
   const rows = await db.selectFrom('punches').selectAll().where('id', 'in', ids).execute();
   return new Map(rows.map(row => [row.id, row]));
 }
@@ -32,16 +39,13 @@ export function answerToRepeat(row: PunchRow, employeeId: string, caller: Caller
   return row.syncState === 'pending' && sameSource ? null : { row };
 }
 
-async function employeeOf(
-  { db, caller, now }: Visit<Caller>,
+async function holderOf(
+  { db, caller }: Visit<Caller>,
   { qrToken }: SentPunch,
-  time: TimeVerdict,
-  stored?: PunchRow,
-): Promise<string | null> {
-  if (!isKiosk(caller)) return ownEmployeeId(caller);
-  if (!qrToken) return null;
-  const holder = await badgeHolderAt(db, qrToken, stored?.at ?? time.at);
-  return holder ?? (stored?.deviceId === caller.deviceId ? stored.employeeId : null);
+  at: Instant,
+): Promise<Holder | null> {
+  if (!isKiosk(caller)) return { employeeId: ownEmployeeId(caller), valid: true };
+  return qrToken ? badgeHolderAt(db, qrToken, at) : null;
 }
 
 /** Sorts a batch into the punches to judge, and those whose answer is already known. */
@@ -59,9 +63,9 @@ export async function identify(
   for (const { sent, samples } of punches) {
     const row = stored?.get(sent.id);
     const time = judgeTime({ at: Date.parse(sent.at), ageMs: sent.ageMs }, now);
-    const employeeId = await employeeOf(visit, sent, time, row);
-    const known = employeeId && row && answerToRepeat(row, employeeId, caller);
-    if (employeeId && !known) claims.push({ sent, samples, employeeId, time });
+    const holder = await holderOf(visit, sent, time.at);
+    const known = holder && row && answerToRepeat(row, holder.employeeId, caller);
+    if (holder && !known) claims.push({ sent, samples, time, ...holder });
     else outcomes.set(sent.id, known || 'invalid_badge');
   }
   return { claims, outcomes };

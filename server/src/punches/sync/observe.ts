@@ -32,11 +32,13 @@ function judgePlace(caller: Caller, { employee, facts }: Ledger, fix: Fix | null
 function objectionTo(
   caller: Caller,
   { facts }: Ledger,
-  { sent, time }: Claim,
+  { sent, time, valid }: Claim,
   place: Place,
 ): PunchReason | null {
+  // An offline kiosk cannot know that a badge was replaced, and has told the person that it worked.
+  if (!valid) return 'invalid_badge';
   if (time.rejected) return time.rejected;
-  // An offline device cannot know that its access has ended, so the punch is kept for a manager.
+  // Nor can an offline device know that its own access has ended.
   if (caller.endedAt !== null && time.at > caller.endedAt) return 'invalid';
   const fromOwnBrowser = sent.platform === 'web' && !isKiosk(caller);
   if (fromOwnBrowser && facts.company.browserPunches === 0) return 'browser_not_allowed';

@@ -5,6 +5,7 @@ import type { Visit } from '../../http/route';
 import type { SampleCheck } from '../../verification/check-samples';
 import { weighSamples, type Requirements } from '../../verification/weigh-samples';
 import { openLedger, postPunches, type Ledger } from '../ledger';
+import { readHistory, type History } from '../sequence-rows';
 import type { PendingPunchRow, PunchRow } from '../tables';
 import { answerToRepeat, storedAlready, type Claim } from './identify';
 import { observe } from './observe';
@@ -49,11 +50,14 @@ async function judge(
   return { punch, retry, isNew: !earlier, pending };
 }
 
-async function store(ledger: Ledger, judged: Judged[]): Promise<[string, Outcome][]> {
-  const rows = await postPunches(ledger, {
-    add: judged.filter(({ isNew }) => isNew).map(({ punch }) => punch),
-    change: judged.filter(({ isNew }) => !isNew).map(({ punch }) => punch),
-  });
+async function store(
+  ledger: Ledger,
+  judged: Judged[],
+  history: History,
+): Promise<[string, Outcome][]> {
+  const add = judged.filter(({ isNew }) => isNew).map(({ punch }) => punch);
+  const change = judged.filter(({ isNew }) => !isNew).map(({ punch }) => punch);
+  const rows = await postPunches(ledger, { add, change }, history);
   // The ledger settles a pending punch whose day has been finalized.
   const waiting = judged.filter(({ punch }) =>
     rows.some(({ id, syncState }) => syncState === 'pending' && id === punch.id),
@@ -74,8 +78,12 @@ export async function recordClaims(
   claims: CheckedClaim[],
 ): Promise<[string, Outcome][]> {
   const { caller, now } = visit;
-  const ledger = await openLedger(tx, employeeId, isKiosk(caller) ? {} : { lastHeardAt: now });
-  const stored = await storedAlready(tx, claims);
+  // One round trip. The lock goes first, so the reads see all that its last holder stored.
+  const [ledger, stored, history] = await Promise.all([
+    openLedger(tx, employeeId, isKiosk(caller) ? undefined : now),
+    storedAlready(tx, claims),
+    readHistory(tx, employeeId, Math.min(...claims.map(({ time }) => time.at))),
+  ]);
 
   const repeats: [string, Outcome][] = [];
   const open: OpenClaim[] = [];
@@ -90,5 +98,5 @@ export async function recordClaims(
   const requirements = await requirementsOf(ledger, checks);
   const judged: Judged[] = [];
   for (const claim of open) judged.push(await judge(visit, ledger, requirements, claim));
-  return [...repeats, ...(await store(ledger, judged))];
+  return [...repeats, ...(await store(ledger, judged, history))];
 }

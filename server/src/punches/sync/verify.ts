@@ -6,7 +6,7 @@ import { fromJson, toJson } from '../../database/columns';
 import type { SampleCheck } from '../../verification/check-samples';
 import { enrolledKinds } from '../../verification/enrolled-kinds';
 import { forgetMismatches, recentMismatches, saveMismatches } from '../../verification/mismatches';
-import { claimHashes, discardSamples } from '../../verification/samples';
+import { claimHashes, discardSamples, keepSamples } from '../../verification/samples';
 import type { Evidence, Requirements } from '../../verification/weigh-samples';
 import type { Ledger, PunchDraft } from '../ledger';
 import type { Retry } from './outcome';
@@ -42,7 +42,6 @@ async function withEvidence(
   { tx }: Ledger,
   draft: PunchDraft,
   evidence: Evidence,
-  now: Instant,
 ): Promise<PunchDraft> {
   if (evidence.findings.length === 0) return draft;
   const otherFlags = without<PunchFlag>(fromJson(draft.flags), 'possible_spoof', 'sample_reused');
@@ -54,18 +53,7 @@ async function withEvidence(
     const replaced = punch[columns.ref];
     if (replaced) await discardSamples(tx, 'ref', [replaced]);
     punch[columns.ref] = file.ref;
-    await tx
-      .insert('samples', {
-        ref: file.ref,
-        employeeId: punch.employeeId,
-        kind,
-        mediaType: file.mediaType,
-        purpose: 'punch',
-        ownerId: punch.id,
-        position: 0,
-        createdAt: now,
-      })
-      .execute();
+    await keepSamples(tx, [file], 'punch');
   }
   return punch;
 }
@@ -103,7 +91,7 @@ export async function verify(
   if (employee.verify === 'none') return { punch: { ...draft, verifyResult: 'skipped' } };
 
   const { obstacle, mismatches } = attempt.evidence;
-  const checked = await withEvidence(ledger, draft, attempt.evidence, attempt.now);
+  const checked = await withEvidence(ledger, draft, attempt.evidence);
   const waiting = { ...checked, syncState: 'pending', verifyResult: null } as const;
   if (obstacle === 'matcher_unavailable') return { punch: { ...waiting, reason: obstacle } };
 

@@ -1,14 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { updateCompany } from '@paband/core/api/company';
 import { deactivateEmployee } from '@paband/core/api/employees';
 import { getPunch, getPunchPhoto } from '@paband/core/api/punches';
 import { syncPunches } from '@paband/core/api/sync';
 import { HOUR, MINUTE } from '@paband/core/time/dates';
 import { describe, expect, test } from 'vitest';
-import { hire, SHOP, type SampleCompany } from '../../../../dev/sample-company';
-import { openSession } from '../../../src/auth/sessions';
-import type { Arrival } from '../../../src/http/route';
-import { badgeHash } from '../../../src/kiosk/badges';
+import { hire, SHOP } from '../../../../dev/sample-company';
+import { badgeOf, pairKiosk } from '../../../../dev/sample-kiosk';
 import { scriptedSample } from '../../support/scripted-matcher';
 import { useTestServer } from '../../support/test-server';
 import {
@@ -24,32 +21,6 @@ import {
 } from './punching';
 
 const server = useTestServer();
-
-async function pairKiosk({ admin, owner, location }: SampleCompany) {
-  const {
-    services,
-    clock: { now },
-  } = server;
-  const db = services.database.forCompany(owner.companyId);
-  const device = { id: randomUUID(), name: 'Gate', locationId: location.id, pinHash: '' };
-  await db.insert('devices', { ...device, pairedAt: now, lastSeenAt: now }).execute();
-  const tokens = await openSession(db, { services, now } as Arrival, { deviceId: device.id });
-  return { id: device.id, api: admin.as(tokens.accessToken) };
-}
-
-async function badgeOf({ owner }: SampleCompany, { id: employeeId }: { id: string }) {
-  const db = server.services.database.forCompany(owner.companyId);
-  const [qrToken, issuedAt] = [randomUUID(), server.clock.now];
-  await db
-    .update('badges')
-    .set({ replacedAt: issuedAt })
-    .where('employeeId', '=', employeeId)
-    .execute();
-  await db
-    .insert('badges', { tokenHash: badgeHash(qrToken), sealedToken: '', employeeId, issuedAt })
-    .execute();
-  return qrToken;
-}
 
 async function gate(verify?: 'face') {
   const place = await workplace(server, verify);
@@ -95,7 +66,7 @@ describe('a kiosk', () => {
     expect(results[0]?.message).toBe('badge not valid');
   });
 
-  test("judges a badge as of the punch's time", async () => {
+  test("judges a badge as of the punch's time, and keeps a scan of a replaced one for review", async () => {
     const { company, worker, kiosk, qrToken } = await gate();
     server.clock.set('2026-12-14T12:00');
     await badgeOf(company, worker);
@@ -106,6 +77,10 @@ describe('a kiosk', () => {
       punch('out', '18:00', { qrToken }),
     );
     expect(verdicts(results)).toEqual(['synced', 'invalid_badge']);
+    expect(await storedPunches(worker.api)).toMatchObject([
+      { syncState: 'synced' },
+      { syncState: 'rejected', reason: 'invalid_badge', review: 'needed' },
+    ]);
   });
 
   test('does not acknowledge a second person under one id', async () => {
@@ -130,7 +105,7 @@ describe('a kiosk', () => {
     );
   });
 
-  test('makes one day of an out that arrives before the in from another kiosk', async () => {
+  test('field row 13: makes one day of an out that arrives before the in from another kiosk', async () => {
     const { company, worker, kiosk, qrToken } = await gate();
     const second = await pairKiosk(company);
     server.clock.set('2026-12-14T18:00');

@@ -1,5 +1,5 @@
 import { getClockFacts } from '@paband/core/api/clock';
-import { getPunch, getPunchPhoto, listPunches } from '@paband/core/api/punches';
+import { getPunch, getPunchPhoto, getPunchRecording, listPunches } from '@paband/core/api/punches';
 import { createSchedule } from '@paband/core/api/schedules';
 import { MINUTE, SECOND } from '@paband/core/time/dates';
 import { expect, test } from 'vitest';
@@ -19,19 +19,25 @@ import {
 
 const server = useTestServer();
 
-test('shows a punch and its photo to its employee, their manager and the admin only', async () => {
+test('shows a punch and its samples to its employee, their manager and the admin only', async () => {
   const company = await sampleCompany(server.api);
   const manager = await hire(company, { role: 'manager' });
-  const worker = await hireEnrolled(company, 'face', { managerId: manager.id });
-  const sent = punch('in', '09:00', { photo: scriptedSample() });
+  const worker = await hireEnrolled(company, 'face_voice', { managerId: manager.id });
+  const sent = punch('in', '09:00', { photo: scriptedSample(), voice: scriptedSample() });
   await sync(worker.api, sent);
 
   for (const api of [worker.api, manager.api, company.admin]) {
     expect(await storedPunches(api)).toMatchObject([{ id: sent.id, employeeName: worker.name }]);
     expect(await api.call(getPunchPhoto, { params: sent })).toEqual(sent.photo);
+    const recording = await api.send(getPunchRecording, { params: sent });
+    expect([recording.body, recording.headers.get('content-type')]).toEqual([
+      sent.voice,
+      'audio/wav',
+    ]);
     expect(await api.call(getPunch, { params: sent })).toMatchObject({
       location: SHOP,
       hasEnrollmentPhoto: true,
+      hasRecording: true,
     });
   }
 
@@ -45,6 +51,7 @@ test('shows a punch and its photo to its employee, their manager and the admin o
     expect((await api.send(listPunches, { query })).status).toBe(404);
     expect((await api.send(getPunch, { params: sent })).status).toBe(404);
     expect((await api.send(getPunchPhoto, { params: sent })).status).toBe(404);
+    expect((await api.send(getPunchRecording, { params: sent })).status).toBe(404);
   }
 });
 

@@ -67,7 +67,7 @@ test('moves a blocked out to the day of the in that arrives after it', async () 
 });
 
 describe('an id that is sent again', () => {
-  test('is stored once after a lost reply', async () => {
+  test('field row 7: is stored once after a lost reply', async () => {
     const { phone } = await workplace(server);
     server.clock.set('2026-12-14T18:00');
     const three = [
@@ -111,7 +111,7 @@ describe('an id that is sent again', () => {
   });
 });
 
-test('counts one of two clock-ins that arrive at once', async () => {
+test('field row 8: counts one of two clock-ins that arrive at once', async () => {
   const { phone, worker } = await workplace(server);
   await Promise.all([sync(phone, punch('in', '09:00')), sync(phone, punch('in', '09:00'))]);
   server.clock.set('2026-12-14T18:00');

@@ -125,7 +125,7 @@ describe('storage', () => {
   test('counts no attempt and strands no file when the database fails', async () => {
     const { phone, worker } = await workplace(server, 'face');
     const sent = withPhoto('09:00', { canRetry: true, photo: scriptedSample({ score: 0.4 }) });
-    vi.spyOn(CompanyDb.prototype, 'insertMany').mockRejectedValueOnce(new Error('Disk full'));
+    vi.spyOn(CompanyDb.prototype, 'write').mockRejectedValueOnce(new Error('Disk full'));
     expect((await phone.send(syncPunches, syncInput([sent]))).status).toBe(500);
     expect(filesOnDisk(server, worker.companyId)).toHaveLength(3);
     expect(await syncOne(phone, sent)).toMatchObject({ attemptsLeft: 2, flags: [] });

@@ -2,8 +2,10 @@ import { updateCompany } from '@paband/core/api/company';
 import { deactivateEmployee } from '@paband/core/api/employees';
 import { deleteEnrollment } from '@paband/core/api/enrollments';
 import { getPunchPhoto } from '@paband/core/api/punches';
+import { syncPunches } from '@paband/core/api/sync';
 import { DAY, HOUR } from '@paband/core/time/dates';
 import { afterEach, expect, test, vi } from 'vitest';
+import { CompanyDb } from '../../../src/database/company-db';
 import { runRetention } from '../../../src/verification/retention';
 import { scriptedSample } from '../../support/scripted-matcher';
 import { useTestServer } from '../../support/test-server';
@@ -14,6 +16,7 @@ import {
   punch,
   storedPunches,
   sync,
+  syncInput,
   verdicts,
   workplace,
 } from '../punches/punching';
@@ -96,4 +99,21 @@ test('removes the files that an earlier deletion could not', async () => {
   remove.mockRestore();
   await runOnThreeServers(HOUR);
   expect(filesOnDisk(server, worker.companyId)).toEqual([]);
+});
+
+test('removes the photo of a punch that its server did not live to store', async () => {
+  const { worker, phone } = await workplace(server, 'face');
+  const sent = punch('in', '09:00', { photo: scriptedSample() });
+  const update = vi.spyOn(CompanyDb.prototype, 'update').mockImplementation(() => {
+    throw new Error('The database is out of reach');
+  });
+  expect((await phone.send(syncPunches, syncInput([sent]))).status).toBe(500);
+  update.mockRestore();
+  await sync(phone, sent);
+
+  await runOnThreeServers(HOUR - 1);
+  expect(filesOnDisk(server, worker.companyId)).toHaveLength(5);
+  await runOnThreeServers(1);
+  expect(filesOnDisk(server, worker.companyId)).toHaveLength(4);
+  expect(await phone.call(getPunchPhoto, { params: sent })).toEqual(sent.photo);
 });
