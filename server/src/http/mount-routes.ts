@@ -66,7 +66,10 @@ export async function mountRoutes(
     if (!usage.isAllowed && usage.isExceeded) {
       throw new Problem(429, 'rate_limited', { retryAfterSeconds: usage.ttlInSeconds });
     }
-    if (!allow.includes(request.caller.kind)) throw new Problem(403, 'forbidden');
+    const { kind } = request.caller;
+    if (!allow.includes(kind)) {
+      throw new Problem(403, kind === 'leaver' ? 'account_closed' : 'forbidden');
+    }
   }
 
   for (const { endpoint, handle } of routes) {
