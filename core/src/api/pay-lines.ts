@@ -6,14 +6,18 @@ import { byId, int, pageOf, paging, str } from './shapes';
 
 const MOST_PAISA = 10_000_000_000;
 
+/** Whole rupees, negative for a deduction. */
+export const payLineAmount = whole(-MOST_PAISA, MOST_PAISA, 'amount_range')
+  .required()
+  .test('rupees', says('amount_range'), paisa => paisa !== 0 && !(paisa % PAISA_PER_RUPEE));
+
 export const payLineInput = object({
+  /** Sent again after a lost reply, it adds nothing twice. */
+  id: uuid,
   month: month.required(),
   employeeId: uuid.required(),
   label: text(60).required(),
-  /** Negative for a deduction. */
-  amountPaisa: whole(-MOST_PAISA, MOST_PAISA, 'amount_range')
-    .required()
-    .test('rupees', says('amount_range'), paisa => paisa !== 0 && !(paisa % PAISA_PER_RUPEE)),
+  amountPaisa: payLineAmount,
 });
 
 const payLineShape = object({

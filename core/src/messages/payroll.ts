@@ -7,6 +7,10 @@ export const payrollMessages = {
     en: 'Enter whole rupees, from Rs 1 to Rs 100,000,000.',
     ur: 'پورے روپے لکھیں، ایک روپے سے دس کروڑ تک۔',
   },
+  line_saved_already: {
+    en: 'This line was saved before you changed it. Remove it from the list, then add it anew.',
+    ur: 'یہ مد آپ کی تبدیلی سے پہلے محفوظ ہو چکی تھی۔ اسے فہرست سے ہٹا کر دوبارہ شامل کریں۔',
+  },
   shift_not_ended: {
     en: 'This period can be finalized once its last shift has ended.',
     ur: 'یہ مدت اپنی آخری شفٹ ختم ہونے کے بعد حتمی ہو سکے گی۔',

@@ -14,6 +14,7 @@ import { findFinalized } from './periods';
 import type { PayLineRow } from './tables';
 
 const AUDITED = ['month', 'label', 'amountPaisa'] as const;
+const GIVEN = ['id', 'employeeId', ...AUDITED] as const;
 
 async function lockOpenPayslip(
   tx: CompanyDb,
@@ -30,7 +31,7 @@ export async function pageOfPayLines({
 }: Call<typeof listPayLines>): Promise<Page<PayLine>> {
   const lines = db
     .selectFrom('payLines')
-    .select(['id', 'month', 'employeeId', 'label', 'amountPaisa', 'createdAt'])
+    .select([...GIVEN, 'createdAt'])
     .select(employeeNameIn('payLines'))
     .where('month', '=', query.month);
   const page = await queryPage(lines, query, { createdAt: 'integer', id: 'text' });
@@ -39,15 +40,24 @@ export async function pageOfPayLines({
 
 export function addLine(call: Call<typeof addPayLine>): Promise<PayLine> {
   return call.db.transaction(async tx => {
-    const line = { id: randomUUID(), ...call.body };
+    const line = { ...call.body, id: call.body.id ?? randomUUID() };
     const employee = await lockOpenPayslip(tx, line);
+    const answer = { ...line, employeeName: employee.name };
+    const earlier = await tx
+      .selectFrom('payLines')
+      .select(GIVEN)
+      .where('id', '=', line.id)
+      .executeTakeFirst();
+    if (isEqual(earlier, line)) return answer;
+    if (earlier) throw new Problem(409, 'line_saved_already');
+
     await tx.insert('payLines', { ...line, createdAt: call.now }).execute();
     await recordAudit(tx, call, {
       action: 'pay_line_added',
       subject: employee,
       after: pick(line, AUDITED),
     });
-    return { ...line, employeeName: employee.name };
+    return answer;
   });
 }
 

@@ -102,16 +102,20 @@ function drawAttendance(page: Typesetter, payslip: Payslip): void {
   });
 }
 
-function drawRow(page: Typesetter, { line, working }: Row, top: number): void {
-  const y = top + 18;
-  if (working) page.line(working, { ...span(130, 280, y, 9), color: MUTED });
-  if (!line) return;
-  if (top > TABLE_TOP) drawRule(page, top);
-  page.line(formatRupees(line.amountPaisa), { ...span(285, WIDTH, y, 10), align: 'right' });
-  if (line.kind === 'one_off') return page.line(line.label ?? '', span(0, 280, y, 10));
-  const [english, urdu] = LINE_NAMES[line.kind];
+function drawName(page: Typesetter, { kind, label }: PayslipLine, y: number): void {
+  if (kind === 'one_off') return page.line(label ?? '', span(0, 280, y, 10));
+  const [english, urdu] = LINE_NAMES[kind];
   page.line(english, span(0, 55, y, 10));
   page.line(urdu, { ...span(55, 115, y, 9), align: 'right' });
+}
+
+function drawRow(page: Typesetter, { line, working }: Row, top: number): void {
+  const y = top + 18;
+  if (line && top > TABLE_TOP) drawRule(page, top);
+  if (line) drawName(page, line, y);
+  if (working) page.line(working, { ...span(130, 280, y, 9), color: MUTED });
+  if (line)
+    page.line(formatRupees(line.amountPaisa), { ...span(285, WIDTH, y, 10), align: 'right' });
 }
 
 function notesOn(payslip: Payslip): string[] {
