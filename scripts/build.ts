@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { parseArgs, promisify } from 'node:util';
-import { bundleForNode } from './build/bundle';
+import { bundleCommand } from './build/bundle';
 import { buildFace } from './build/face';
 import { copyFonts } from './build/fonts';
+import { precompress } from './build/precompress';
 import { buildVoice } from './build/voice';
 
 const ROOT = path.resolve(import.meta.dirname, '..');
@@ -12,14 +13,11 @@ const { values } = parseArgs({ options: { out: { type: 'string', default: 'dist'
 const outDir = path.resolve(ROOT, values.out);
 
 await Promise.all([
-  bundleForNode({
-    entry: path.join(ROOT, 'server/src/cli/main.ts'),
-    outFile: path.join(outDir, 'cli.js'),
-  }),
+  bundleCommand(outDir),
   buildFace(outDir),
   buildVoice(outDir),
   copyFonts(outDir),
   promisify(execFile)('npx', ['vite', 'build', '--emptyOutDir', '--outDir', `${outDir}/web`], {
     cwd: path.join(ROOT, 'app'),
-  }),
+  }).then(() => precompress(`${outDir}/web`)),
 ]);

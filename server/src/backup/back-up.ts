@@ -39,7 +39,7 @@ async function* mediaEntries(task: Task, db: Kysely<Tables>, total: number): Asy
   const kept = db
     .selectFrom('samples')
     .select(['companyId', 'ref'])
-    .where('purpose', '<>', 'discarded');
+    .where('purpose', 'in', ['punch', 'enrollment']);
   let after: { companyId: string; ref: string } | undefined = { companyId: '', ref: '' };
   let lost = 0;
   while (after) {

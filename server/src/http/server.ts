@@ -29,7 +29,7 @@ export async function buildServer(services: Services): Promise<FastifyInstance> 
     throw new Problem(404, 'not_found');
   });
 
-  await setSecurityHeaders(server);
+  setSecurityHeaders(server);
   shedOverload(server);
   await server.register(compress, {
     encodings: ['gzip'],

@@ -1,13 +1,13 @@
 import path from 'node:path';
-import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 
 /** Holds the page to our own server, whatever a library or a user's text might ask for. */
-export async function setSecurityHeaders(server: FastifyInstance): Promise<void> {
-  await server.register(helmet, {
+export function setSecurityHeaders(server: FastifyInstance): void {
+  const secure = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -28,6 +28,9 @@ export async function setSecurityHeaders(server: FastifyInstance): Promise<void>
       },
     },
   });
+  server.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, () => done()),
+  );
 }
 
 export async function serveWebConsole(server: FastifyInstance, folder: string): Promise<void> {

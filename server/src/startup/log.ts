@@ -1,6 +1,6 @@
-import { pick } from 'es-toolkit';
+import { noop, pick } from 'es-toolkit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
 // A database or mail server quotes the value that it objects to. The second pattern takes
 // addresses, numbers that could be a CNIC, a salary or a position, and words as long as a token.
@@ -27,13 +27,18 @@ function describeError(error: unknown): object {
   };
 }
 
+// A log on a full disk must neither end the server nor pile up in its memory.
+function standardOutput(): DestinationStream {
+  return destination({ dest: 1, maxLength: 4_000_000 }).on('error', noop);
+}
+
 /** JSON lines that keep what went wrong and where, but none of the data involved. */
-export function createLog(level: string, destination?: DestinationStream): Logger {
+export function createLog(level: string, output = standardOutput()): Logger {
   const serializers = {
     err: describeError,
     msg: withoutValues,
     req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url }),
     res: (reply: FastifyReply) => ({ statusCode: reply.statusCode }),
   };
-  return pino({ level, serializers, timestamp: pino.stdTimeFunctions.isoTime }, destination);
+  return pino({ level, serializers, timestamp: pino.stdTimeFunctions.isoTime }, output);
 }
