@@ -11,7 +11,7 @@ import type { Call } from '../http/route';
 import { selectSequence } from '../punches/sequence-rows';
 import { shiftSourcesOf } from '../schedules/calendars';
 import { fileCorrection } from '../timesheet/file-correction';
-import { badgeHolderAt } from './badges';
+import { badgeHolderAt } from './badge-holder';
 
 /** Pending requests count, so that a morning's scan and an evening's become an `in` and an `out`. */
 async function madeOrRequested(
@@ -38,9 +38,11 @@ async function madeOrRequested(
 export async function fileMissedScan(call: Call<typeof reportScan>): Promise<Correction> {
   const { db, now, body } = call;
   const at = Math.min(Date.parse(body.requestedAt), now);
-  const employeeId = await badgeHolderAt(db, body.qrToken, at);
-  if (!employeeId)
+  const holder = await badgeHolderAt(db, body.qrToken, at);
+  if (!holder?.valid) {
     throw new Problem(422, 'invalid_badge', { errors: { qrToken: 'invalid_badge' } });
+  }
+  const { employeeId } = holder;
 
   const employee = await db
     .selectFrom('employees')

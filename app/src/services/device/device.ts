@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { getDeviceName } from 'react-native-device-info';
 
 import { nativeDevice } from '../../native/NativePabandDevice';
@@ -16,6 +16,11 @@ export const device: Device = {
   brighten() {
     nativeDevice.setFullBrightness(true);
     return () => nativeDevice.setFullBrightness(false);
+  },
+
+  holdBackButton() {
+    const held = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => held.remove();
   },
 
   playTone: tone => nativeDevice.playTone(tone === 'success'),

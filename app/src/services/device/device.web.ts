@@ -30,6 +30,8 @@ export const device: Device = {
 
   brighten: () => () => undefined,
 
+  holdBackButton: () => () => undefined,
+
   playTone(tone) {
     audio ??= new AudioContext();
     void audio.resume();

@@ -8,5 +8,7 @@ export interface Device {
   keepAwake(): () => void;
   /** Turns the screen fully up, where that is possible, until the returned function is called. */
   brighten(): () => void;
+  /** Keeps Android's back button from closing the app, until the returned function is called. */
+  holdBackButton(): () => void;
   playTone(tone: 'success' | 'failure'): void;
 }
