@@ -2,19 +2,11 @@ import { syncPunches } from '@paband/core/api/sync';
 import { MINUTE, toIso } from '@paband/core/time/dates';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { syncInput } from '../../../../dev/sample-punches';
 import { MEGABYTE } from '../../../src/http/uploads';
 import { scriptedSample } from '../../support/scripted-matcher';
 import { useTestServer } from '../../support/test-server';
-import {
-  filesOnDisk,
-  punch,
-  storedPunches,
-  sync,
-  syncInput,
-  syncOne,
-  verdicts,
-  workplace,
-} from './punching';
+import { filesOnDisk, punch, storedPunches, sync, syncOne, verdicts, workplace } from './punching';
 
 const server = useTestServer();
 

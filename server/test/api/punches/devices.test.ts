@@ -6,6 +6,7 @@ import { HOUR, MINUTE } from '@paband/core/time/dates';
 import { describe, expect, test } from 'vitest';
 import { hire, SHOP } from '../../../../dev/sample-company';
 import { badgeOf, pairKiosk } from '../../../../dev/sample-kiosk';
+import { syncInput } from '../../../../dev/sample-punches';
 import { scriptedSample } from '../../support/scripted-matcher';
 import { useTestServer } from '../../support/test-server';
 import {
@@ -14,7 +15,6 @@ import {
   punch,
   storedPunches,
   sync,
-  syncInput,
   syncOne,
   verdicts,
   workplace,

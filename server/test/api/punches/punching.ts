@@ -2,28 +2,25 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { getClockFacts } from '@paband/core/api/clock';
-import { enroll } from '@paband/core/api/enrollments';
 import { listPunches } from '@paband/core/api/punches';
 import { syncPunches } from '@paband/core/api/sync';
 import { summarizeDay } from '@paband/core/attendance/days';
-import { kindsNeeded } from '@paband/core/attendance/verification';
-import type { BiometricKind, PunchType, VerifyMode } from '@paband/core/attendance/vocabulary';
+import type { PunchType, VerifyMode } from '@paband/core/attendance/vocabulary';
 import { regularPeriod } from '@paband/core/payroll/periods';
-import type { ApiClient, FormField } from '../../../../dev/api-client';
-import { hire, sampleCompany, SHOP, type SampleCompany } from '../../../../dev/sample-company';
+import type { ApiClient } from '../../../../dev/api-client';
+import { sampleCompany, SHOP } from '../../../../dev/sample-company';
+import {
+  enrollInput,
+  hireEnrolled,
+  syncInput,
+  type TestPunch,
+} from '../../../../dev/sample-punches';
 import { lockCompany } from '../../../src/company/locks';
-import { scriptedSample } from '../../support/scripted-matcher';
 import { pkTime, type TestServer } from '../../support/test-server';
 
 export const TODAY = '2026-12-14';
 /** 356 m from the shop. */
 export const DOWN_THE_ROAD = { lat: 31.5232, lng: 74.35 };
-
-interface Samples {
-  photo?: Uint8Array;
-  voice?: Uint8Array;
-}
-export type TestPunch = { id: string; at: string } & Samples & Record<string, unknown>;
 
 /** Takes `09:00` for today, or `2026-12-10T09:00`. */
 export const timeAt = (time: string) => pkTime(time.includes('T') ? time : `${TODAY}T${time}`);
@@ -31,17 +28,6 @@ export const timeAt = (time: string) => pkTime(time.includes('T') ? time : `${TO
 /** A punch made at the shop. */
 export function punch(type: PunchType, time: string, fields: object = {}): TestPunch {
   return { id: randomUUID(), type, at: timeAt(time), ...SHOP, accuracyM: 20, ...fields };
-}
-
-export function syncInput(punches: TestPunch[]) {
-  const files = punches.flatMap(each =>
-    (['photo', 'voice'] as const).flatMap((name): FormField[] =>
-      each[name] ? [[`${each.id}.${name}`, each[name]]] : [],
-    ),
-  );
-  const body = { punches: punches.map(each => ({ ...each, photo: undefined, voice: undefined })) };
-  const batch: FormField = ['batch', JSON.stringify(body)];
-  return files.length > 0 ? { form: [batch, ...files] } : { body };
 }
 
 export async function sync(api: ApiClient, ...punches: TestPunch[]) {
@@ -69,28 +55,7 @@ export async function dayOf({ api }: { api: ApiClient }) {
   return summarizeDay(calendar, timed, TODAY, Date.parse(serverTime));
 }
 
-export const threeSamples = (script?: object) => [1, 2, 3].map(() => scriptedSample(script));
-
-export function enrollInput(
-  id: string,
-  kind: BiometricKind,
-  samples: Uint8Array[] = threeSamples(),
-) {
-  const files = samples.map((sample): FormField => ['sample', sample]);
-  return { params: { id, kind }, form: [['consent', 'true'] as FormField, ...files] };
-}
-
-export async function hireEnrolled(
-  company: SampleCompany,
-  verify: VerifyMode,
-  fields: object = {},
-) {
-  const worker = await hire(company, { verify, ...fields });
-  for (const kind of kindsNeeded(verify)) {
-    await company.admin.call(enroll, enrollInput(worker.id, kind));
-  }
-  return worker;
-}
+export { enrollInput, hireEnrolled, syncInput, type TestPunch };
 
 /** A new company with one employee, who is ready to punch. */
 export async function workplace(server: TestServer, verify: VerifyMode = 'none', fields?: object) {

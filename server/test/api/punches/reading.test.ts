@@ -4,18 +4,10 @@ import { createSchedule } from '@paband/core/api/schedules';
 import { MINUTE, SECOND } from '@paband/core/time/dates';
 import { expect, test } from 'vitest';
 import { hire, OFFICE_HOURS, sampleCompany, SHOP } from '../../../../dev/sample-company';
+import { hireEnrolled } from '../../../../dev/sample-punches';
 import { scriptedSample } from '../../support/scripted-matcher';
 import { useTestServer } from '../../support/test-server';
-import {
-  hireEnrolled,
-  lockMonth,
-  punch,
-  storedPunches,
-  sync,
-  timeAt,
-  TODAY,
-  workplace,
-} from './punching';
+import { lockMonth, punch, storedPunches, sync, timeAt, TODAY, workplace } from './punching';
 
 const server = useTestServer();
 

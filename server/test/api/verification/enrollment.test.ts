@@ -7,17 +7,15 @@ import {
 } from '@paband/core/api/enrollments';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { hire } from '../../../../dev/sample-company';
+import { enrollInput, hireEnrolled, threeSamples } from '../../../../dev/sample-punches';
 import { scriptedSample } from '../../support/scripted-matcher';
 import { useTestServer } from '../../support/test-server';
 import {
-  enrollInput,
   filesOnDisk,
-  hireEnrolled,
   punch,
   storedPunches,
   sync,
   syncOne,
-  threeSamples,
   timeAt,
   workplace,
 } from '../punches/punching';

@@ -4,6 +4,7 @@ import { HOUR } from '@paband/core/time/dates';
 import { range } from 'es-toolkit';
 import { pino } from 'pino';
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import { syncInput } from '../../../../dev/sample-punches';
 import { CompanyDb } from '../../../src/database/company-db';
 import { checkSamples, MATCHING_TIME } from '../../../src/verification/check-samples';
 import { scriptedSample } from '../../support/scripted-matcher';
@@ -15,7 +16,6 @@ import {
   punch,
   storedPunches,
   sync,
-  syncInput,
   syncOne,
   verdicts,
   workplace,

@@ -4,13 +4,14 @@ import { getPunchPhoto } from '@paband/core/api/punches';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 import { hire, sampleCompany } from '../../../../dev/sample-company';
+import { enrollInput } from '../../../../dev/sample-punches';
 import { lacksSharedData, sharedEntries } from '../../../../dev/shared-data';
 import { MEGABYTE } from '../../../src/http/uploads';
 import { createFaceMatcher } from '../../../src/verification/face/face-matcher';
 import { ScriptedMatcher } from '../../support/scripted-matcher';
 import { useTestServer } from '../../support/test-server';
 import { builtAssets } from '../../verification/face/built-assets';
-import { enrollInput, punch, sync, syncOne } from '../punches/punching';
+import { punch, sync, syncOne } from '../punches/punching';
 
 const face = createFaceMatcher({ assetsDir: await builtAssets(), workers: 1 });
 const server = useTestServer(() => ({

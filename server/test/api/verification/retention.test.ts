@@ -5,18 +5,17 @@ import { getPunchPhoto } from '@paband/core/api/punches';
 import { syncPunches } from '@paband/core/api/sync';
 import { DAY, HOUR } from '@paband/core/time/dates';
 import { afterEach, expect, test, vi } from 'vitest';
+import { hireEnrolled, syncInput } from '../../../../dev/sample-punches';
 import { CompanyDb } from '../../../src/database/company-db';
 import { runRetention } from '../../../src/verification/retention';
 import { scriptedSample } from '../../support/scripted-matcher';
 import { useTestServer } from '../../support/test-server';
 import {
   filesOnDisk,
-  hireEnrolled,
   lockMonth,
   punch,
   storedPunches,
   sync,
-  syncInput,
   verdicts,
   workplace,
 } from '../punches/punching';

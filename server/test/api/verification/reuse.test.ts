@@ -1,16 +1,9 @@
 import { enroll } from '@paband/core/api/enrollments';
 import { expect, test } from 'vitest';
+import { enrollInput, hireEnrolled, threeSamples } from '../../../../dev/sample-punches';
 import { scriptedSample } from '../../support/scripted-matcher';
 import { useTestServer } from '../../support/test-server';
-import {
-  enrollInput,
-  hireEnrolled,
-  punch,
-  sync,
-  syncOne,
-  threeSamples,
-  workplace,
-} from '../punches/punching';
+import { punch, sync, syncOne, workplace } from '../punches/punching';
 
 const server = useTestServer();
 
