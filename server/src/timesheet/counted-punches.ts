@@ -19,10 +19,13 @@ type Packed = [type: PunchType, at: Instant, pinnedDay?: LocalDate];
 const packed = sql<Json<Packed[]>>`'[' || string_agg(
   '["' || "type" || '",' || "at" || coalesce(',"' || "pinnedDay" || '"', '') || ']', ',') || ']'`;
 
-/** The bounds on `at` add nothing but a way into the index by employee and time. */
+/**
+ * For a few employees' punches. The bounds on `at` lead into the index by employee and time, and
+ * `|| ''` keeps the planner off the one by day, where it would read the whole company's.
+ */
 export function onWorkDays({ from, to }: DateRange): Expression<SqlBool> {
   return sql`"at" between ${instantAt(from) - DAY} and ${instantAt(to) + LOOK_BACK}
-    and "workDay" between ${from} and ${to}`;
+    and "workDay" || '' between ${from} and ${to}`;
 }
 
 /** The punches that count, from one work day before the range to one after. Their ids are blank. */

@@ -10,12 +10,14 @@ import type { CompanyDb } from '../database/company-db';
 import { slicePage } from '../database/paging';
 import { Problem } from '../http/problem';
 import type { Call } from '../http/route';
+import { CALENDAR_COLUMNS } from '../schedules/calendars';
 import { saveConfirmation } from './confirmations';
 import { decideOn } from './deciding';
 import { loadDays, loadDaysOf } from './load-days';
-import { peopleInReach } from './people-in-reach';
+import { assertFilterInReach, byName, peopleInReach } from './people-in-reach';
 
 const DAYS_SEARCHED = 365;
+const FIRST_PART_DAYS = 5;
 
 /** Every check needs a punch that counts, on its own day or the next. */
 async function firstDayWorthChecking(db: CompanyDb, from: LocalDate): Promise<LocalDate | null> {
@@ -31,12 +33,12 @@ async function firstDayWorthChecking(db: CompanyDb, from: LocalDate): Promise<Lo
   return first.workDay === from ? from : addDays(first.workDay, -1);
 }
 
-/** The part of the range in each open period, newest first. */
+/** The range's open dates, newest first, in parts that grow: a large firm fills a page in days. */
 function* openParts({ rule, finalized }: CompanyFacts, range: DateRange): Generator<DateRange> {
   let { to } = range;
-  while (to >= range.from) {
+  for (let days = FIRST_PART_DAYS; to >= range.from; days = Math.min(2 * days, DAYS_SEARCHED)) {
     const period = periodHolding(to, rule.cutoffDay, finalized);
-    const from = period.from > range.from ? period.from : range.from;
+    const from = [period.from, range.from, addDays(to, 1 - days)].sort().at(-1)!;
     if (!isDateLocked(to, finalized)) yield { from, to };
     to = addDays(from, -1);
   }
@@ -46,7 +48,10 @@ export async function pageOfDaysToCheck(
   call: Call<typeof listDaysToCheck>,
 ): Promise<Page<EmployeeDay>> {
   const { db, query, now } = call;
-  const employees = await peopleInReach(call, 'decide', query);
+  await assertFilterInReach(call);
+  const employees = await byName(peopleInReach(call, 'decide'))
+    .select([...CALENDAR_COLUMNS, 'name'])
+    .execute();
   const facts = await companyFacts(db);
   // Tomorrow's shift can claim a punch made tonight.
   const tomorrow = addDays(localDate(now), 1);

@@ -19,6 +19,7 @@ import { loadCalendars } from '../schedules/calendars';
 import { planAmendment } from './amendment';
 import { amendmentOf, findCorrection } from './file-correction';
 import { employeeNameIn } from './names';
+import { assertFilterInReach } from './people-in-reach';
 import { presentCorrection } from './present-correction';
 import { explain } from './refusal';
 
@@ -31,10 +32,8 @@ export async function pageOfCorrections(
     .selectAll()
     .select(employeeNameIn('corrections'))
     .where(withinReach(call.caller, 'corrections.employeeId', 'attendance'));
-  if (employeeId) {
-    await employeeInReach(call, employeeId, 'attendance');
-    requests = requests.where('employeeId', '=', employeeId);
-  }
+  await assertFilterInReach(call);
+  if (employeeId) requests = requests.where('employeeId', '=', employeeId);
   if (status) requests = requests.where('status', '=', status);
   if (from) requests = requests.where('date', '>=', from);
   if (to) requests = requests.where('date', '<=', to);

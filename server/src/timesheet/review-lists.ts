@@ -2,13 +2,14 @@ import type { Punch } from '@paband/core/api/punches';
 import type { listPunchesInReview, ReviewCounts } from '@paband/core/api/review';
 import type { Page } from '@paband/core/api/shapes';
 import type { SelectQueryBuilder } from 'kysely';
-import { employeeInReach, withinReach } from '../access/reach';
+import { withinReach } from '../access/reach';
 import { companyFacts, type CompanyFacts } from '../company/facts';
 import { mapPage, queryPage } from '../database/paging';
 import type { Tables } from '../database/tables';
 import type { Call, Visit } from '../http/route';
 import { presentPunch } from '../punches/present-punch';
 import { employeeNameIn } from './names';
+import { assertFilterInReach } from './people-in-reach';
 
 /** Finalizing settles a period's punches. One that came too late for it still needs an answer. */
 function awaitingReview(
@@ -32,13 +33,12 @@ export async function pageOfPunchesInReview(
   let punches = awaitingReview(call, await companyFacts(call.db))
     .selectAll()
     .select(employeeNameIn('punches'));
-  if (employeeId) {
-    await employeeInReach(call, employeeId, 'attendance');
-    punches = punches.where('employeeId', '=', employeeId);
-  }
+  await assertFilterInReach(call);
+  if (employeeId) punches = punches.where('employeeId', '=', employeeId);
   if (from) punches = punches.where('workDay', '>=', from);
   if (to) punches = punches.where('workDay', '<=', to);
-  const page = await queryPage(punches, call.query, { workDay: 'text', at: 'integer', id: 'text' });
+  // Ordered by work day, SQLite would walk every punch in that index to find the few in review.
+  const page = await queryPage(punches, call.query, { at: 'integer', id: 'text' });
   return mapPage(page, row => presentPunch(row, row.employeeName));
 }
 
