@@ -30,9 +30,11 @@ export function usualInstant({ date, shift }: ShiftDay, type: PunchType): Instan
   return type === 'out' ? endsAt : (startsAt + endsAt) / 2;
 }
 
-/** The calendar date that puts `time` nearest to when this punch is usually made. */
+/** The date that puts `time` nearest to this punch's usual time. Only an `in` precedes the shift. */
 export function likelyDate(day: ShiftDay, type: PunchType, time: LocalTime): LocalDate {
-  return localDate(firstAfter(usualInstant(day, type) - DAY / 2, time));
+  const earliest = usualInstant(day, type) - DAY / 2;
+  const after = type === 'in' ? earliest : Math.max(earliest, usualInstant(day, 'in'));
+  return localDate(firstAfter(after, time));
 }
 
 /** What a day lacks, given the last of its punches that counts. Null once it has ended. */

@@ -6,12 +6,18 @@ import { VERIFY_RESULT_TONES } from '../../themes/tones';
 import { Chip } from '../cards/Chip';
 import { TONE_ICONS } from '../feedback/tone-icons';
 import { Row } from '../layout/Row';
+import { useMayDecide } from './useMayDecide';
 import { rejectionText } from './words';
 
 /** Whether a punch counts, how its check went, and its flags. Settled doubts turn grey. */
 export function PunchChips({ punch }: { punch: Punch }): ReactElement | null {
   const { t } = useTranslation(['common', 'timesheet']);
-  const { syncState, reason, verifyResult, flags, review } = punch;
+  const { syncState, reason, verifyResult, review } = punch;
+  const decides = useMayDecide(punch.employeeId);
+  // Telling people which of their photos looked printed would teach a cheat.
+  const flags = punch.flags.filter(
+    flag => flag !== reason && (decides || flag !== 'possible_spoof'),
+  );
   const decided = review === 'accepted' || review === 'voided';
   const checked = verifyResult === 'passed' || verifyResult === 'failed';
   if (syncState === 'synced' && !decided && !checked && flags.length === 0) return null;
@@ -27,11 +33,9 @@ export function PunchChips({ punch }: { punch: Punch }): ReactElement | null {
           label={t(`verifyResult.${verifyResult}`)}
         />
       )}
-      {flags
-        .filter(flag => flag !== reason)
-        .map(flag => (
-          <Chip key={flag} tone={decided ? 'muted' : 'warning'} label={t(`punchFlag.${flag}`)} />
-        ))}
+      {flags.map(flag => (
+        <Chip key={flag} tone={decided ? 'muted' : 'warning'} label={t(`punchFlag.${flag}`)} />
+      ))}
       {decided && (
         <Chip
           tone={review === 'accepted' ? 'success' : 'muted'}

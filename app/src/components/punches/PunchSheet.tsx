@@ -19,6 +19,7 @@ import { PunchChips } from './PunchChips';
 import { PunchDecision } from './PunchDecision';
 import { History, Place, Score } from './PunchFacts';
 import { PunchPhotos } from './PunchPhotos';
+import { RecordingButton } from './RecordingButton';
 import { useMayDecide } from './useMayDecide';
 
 interface Props {
@@ -84,6 +85,7 @@ function PunchView({ punch: listed, readOnly, linksToDay, onClose }: Props): Rea
               <PunchPhotos punch={punch} />
               <Score kind="face" score={punch.faceScore} />
               <Score kind="voice" score={punch.voiceScore} />
+              {punch.hasRecording && <RecordingButton punchId={punch.id} />}
               {decidable && (
                 <PunchDecision
                   punch={punch}

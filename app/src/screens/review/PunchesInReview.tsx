@@ -15,6 +15,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Section } from '../../components/layout/Section';
 import { confirm } from '../../components/modals/ask';
+import { isPlausible } from '../../components/punches/amendment-form';
 import { PunchSheet } from '../../components/punches/PunchSheet';
 import { PunchTable } from '../../components/punches/PunchTable';
 import { isAcceptable, useAcceptance } from '../../components/punches/useAcceptance';
@@ -29,6 +30,7 @@ interface Pile {
 
 function causeOf(punch: Punch): string {
   if (isIdentityInDoubt(punch)) return i18n.t('queue.identity', { ns: 'review' });
+  if (!isPlausible(punch)) return i18n.t('queue.misdated', { ns: 'review' });
   if (isTurnedDown(punch)) return rejectionText(punch.reason);
   return punch.flags.map(flag => i18n.t(`punchFlag.${flag}`)).join(' · ');
 }
@@ -78,7 +80,7 @@ function PileView({
   return (
     <Section
       title={cause}
-      hint={t(`queue.hint.${inDoubt ? 'identity' : kind}`)}
+      hint={inDoubt ? t('queue.hint.identity') : t(`queue.hint.${total > 0 ? kind : 'oneByOne'}`)}
       action={!inDoubt && total > 1 ? acceptAll : undefined}
     >
       <PunchTable label={cause} items={punches} empty={null} onOpen={onOpen} />

@@ -48,7 +48,10 @@ function PunchLine({ punch, onOpen }: { punch: Punch; onOpen: () => void }): Rea
   const voided = punch.review === 'voided';
   const content = (
     <>
-      <Icon icon={PUNCH_ICONS[punch.type]} color={punchTone(punch) ?? 'muted'} />
+      <Icon
+        icon={PUNCH_ICONS[punch.type]}
+        color={punchTone(punch) === 'danger' ? 'danger' : 'muted'}
+      />
       <Stack grow gap="xs">
         <Text variant="label" color={voided ? 'muted' : 'text'} style={voided && styles.voided}>
           {punchOnDay(punch, punch.workDay)}

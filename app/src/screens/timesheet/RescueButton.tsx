@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { toast } from '../../components/feedback/toast';
 import { rejectionText } from '../../components/punches/words';
+import { requestedTimeOf } from '../../services/punching/punch-flow';
 import { deviceQueue, useQueue } from '../../services/queue/device-queue';
 import { isTurnedAway } from '../../services/queue/entries';
 import { useCorrectionRequest } from '../clock/useCorrectionRequest';
@@ -11,7 +12,7 @@ import { useCorrectionRequest } from '../clock/useCorrectionRequest';
 /** Turns one of the viewer's own rejected punches into a correction request, with one tap. */
 export function RescueButton({ punch }: { punch: Punch }): ReactElement | null {
   const { t } = useTranslation('timesheet');
-  const { id, type, at, workDay, reason } = punch;
+  const { id, type, reason } = punch;
   const unstored = useQueue(({ entries }) =>
     entries.some(entry => entry.id === id && isTurnedAway(entry)),
   );
@@ -20,9 +21,8 @@ export function RescueButton({ punch }: { punch: Punch }): ReactElement | null {
   });
   if (reason === 'period_locked') return null;
   const request = {
-    date: workDay,
+    ...requestedTimeOf(punch),
     requestedType: type,
-    requestedAt: at,
     reason: rejectionText(reason),
     replacesPunchId: unstored ? null : id,
   };
