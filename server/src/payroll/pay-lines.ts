@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { addPayLine, listPayLines, PayLine } from '@paband/core/api/pay-lines';
 import type { Page } from '@paband/core/api/shapes';
-import { omit, pick } from 'es-toolkit';
+import { isEqual, omit, pick } from 'es-toolkit';
 import { recordAudit } from '../audit/record';
 import { lockEmployee } from '../company/locks';
 import type { CompanyDb } from '../database/company-db';

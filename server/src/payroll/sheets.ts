@@ -5,6 +5,7 @@ import type { Period } from '@paband/core/payroll/periods';
 import { datesIn } from '@paband/core/time/dates';
 import { fromJson } from '../database/columns';
 import type { Call, Download } from '../http/route';
+import { offThread } from '../spreadsheets/off-thread';
 import { spreadsheetDownload, type SheetColumn } from '../spreadsheets/write';
 import { calculatePayslips, paidDay, planCalculation } from './calculate';
 import { issuedIn } from './issued-payslips';
@@ -108,7 +109,11 @@ export async function exportSheet(
   const { month } = call.params;
   const rows: Row[] = [];
   const download = (period: Period, name: string): Promise<Download> =>
-    spreadsheetDownload(call.query.format, { name, columns: SHEET_COLUMNS[sheet](period), rows });
+    spreadsheetDownload(
+      call.query.format,
+      { name, columns: SHEET_COLUMNS[sheet](period), rows },
+      offThread(call.services.assetsDir),
+    );
 
   const finalized = await findFinalized(call.db, month);
   if (finalized) {

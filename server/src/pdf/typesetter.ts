@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { memoize, sumBy } from 'es-toolkit';
 import { fontFile, type Weight } from './fonts';
 import { visualRuns, type Run } from './runs';
@@ -25,6 +26,12 @@ interface Piece {
   draw(x: number, y: number, size: number): void;
 }
 
+// Parsing a font takes far longer than drawing a page, so all documents share the result.
+const latinFontIn = memoize(async (file: string) => {
+  const { create } = await import('fontkit');
+  // pdfkit takes an opened font, which its types do not say yet.
+  return create(await readFile(file)) as unknown as PDFKit.Mixins.PDFFontSource;
+});
 const urduFontIn = memoize(openUrduFont);
 
 type UrduFonts = Record<'nastaliq' | 'naskh', UrduFont>;
@@ -46,8 +53,8 @@ export class Typesetter {
   ) {}
 
   static async open(doc: PDFKit.PDFDocument, assetsDir: string): Promise<Typesetter> {
-    doc.registerFont('regular', fontFile(assetsDir, 'noto-sans', 'regular'));
-    doc.registerFont('bold', fontFile(assetsDir, 'noto-sans', 'bold'));
+    doc.registerFont('regular', await latinFontIn(fontFile(assetsDir, 'noto-sans', 'regular')));
+    doc.registerFont('bold', await latinFontIn(fontFile(assetsDir, 'noto-sans', 'bold')));
     return new Typesetter(doc, {
       regular: await urduFonts(assetsDir, 'regular'),
       bold: await urduFonts(assetsDir, 'bold'),

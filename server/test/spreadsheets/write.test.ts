@@ -1,5 +1,10 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import readWorkbook from 'read-excel-file/node';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
+import { buildSheetWorker } from '../../../scripts/build/sheets';
+import { offThread } from '../../src/spreadsheets/off-thread';
 import { spreadsheetDownload, type Sheet } from '../../src/spreadsheets/write';
 
 const sheet: Sheet<string> = {
@@ -28,4 +33,19 @@ it('writes xlsx with text as text, and amounts and dates as such', async () => {
   const [tab] = await readWorkbook(content as Buffer);
   const rest = ['35202-1234567-1', '0300-1234567', -1500.5, new Date('2026-11-30')];
   expect(tab?.data.slice(1)).toEqual(sheet.rows.map(name => [name, ...rest]));
+});
+
+it('writes a large sheet in a worker, just as it would in place', async () => {
+  const assetsDir = mkdtempSync(path.join(tmpdir(), 'paband-sheets-'));
+  onTestFinished(() => rmSync(assetsDir, { recursive: true }));
+  await buildSheetWorker(assetsDir);
+  const large = { ...sheet, rows: Array(500).fill(sheet.rows).flat() };
+  const [inWorker, inPlace] = await Promise.all(
+    [offThread(assetsDir), undefined].map(async encode => {
+      const { content } = await spreadsheetDownload('xlsx', large, encode);
+      return readWorkbook(Buffer.from(content as Uint8Array));
+    }),
+  );
+  expect(inWorker?.[0]?.data).toHaveLength(1501);
+  expect(inWorker).toEqual(inPlace);
 });

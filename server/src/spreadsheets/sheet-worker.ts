@@ -1,0 +1,3 @@
+import { encodeTable } from './encode';
+
+export default encodeTable;
