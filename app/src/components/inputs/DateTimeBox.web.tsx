@@ -1,14 +1,26 @@
+import Calendar from 'lucide-react-native/icons/calendar';
 import { type CSSProperties, type ReactElement, useId, useState } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { SIZE, SPACE } from '../../themes/theme';
+import { formatDate } from '../../i18n/format';
+import { RADIUS, SIZE, SPACE } from '../../themes/theme';
 import { INPUT_TEXT_SIZE } from '../../themes/typography';
 import { FieldBox } from './FieldBox';
 import { FieldFrame } from './FieldFrame';
 import type { DateTimeProps } from './model';
+import { PickedValue } from './PickedValue';
 
 // Without a last date a browser takes six digits for the year.
 const LAST_DATE = '9999-12-31';
 const HALF_TYPED_YEAR = /^0\d{3}-/;
+
+// A browser set to American English writes 7 January as 01/07, which in Pakistan reads as 1 July.
+const IN_WORDS: ViewStyle = {
+  borderRadius: RADIUS.card,
+  inset: 0,
+  pointerEvents: 'none',
+  position: 'absolute',
+};
 
 export function DateTimeBox({
   mode,
@@ -55,8 +67,14 @@ export function DateTimeBox({
           onChange={event => change(event.target.value)}
           onFocus={() => setDraft(value ?? '')}
           onBlur={() => setDraft(undefined)}
+          onClick={event => mode === 'date' && event.currentTarget.showPicker()}
           style={look}
         />
+        {mode === 'date' && draft === undefined && (
+          <View style={[IN_WORDS, { backgroundColor: colors.field }]}>
+            <PickedValue text={value ? formatDate(value) : undefined} icon={Calendar} />
+          </View>
+        )}
       </FieldBox>
     </FieldFrame>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { inUrduOrder } from '../../i18n/mixed-script';
 import type { ColorName } from '../../themes/colors';
 import { type FontWeight, TEXT_VARIANTS, type TextVariant } from '../../themes/typography';
 
@@ -29,6 +30,7 @@ export function Text({
   align = 'start',
   heading,
   style,
+  children,
   ...rest
 }: Props): ReactElement {
   const theme = useTheme();
@@ -42,5 +44,9 @@ export function Text({
     textAlign: sideOf(align, theme.rtl),
   };
   const semantics = heading && ({ role: 'heading', 'aria-level': heading } as const);
-  return <NativeText {...semantics} {...rest} style={[look, style]} />;
+  return (
+    <NativeText {...semantics} {...rest} style={[look, style]}>
+      {theme.rtl && typeof children === 'string' ? inUrduOrder(children) : children}
+    </NativeText>
+  );
 }
