@@ -87,3 +87,16 @@ test('a failed save says so and can be tried again', async () => {
   await shown('Something went wrong. Please try again.');
   expect(save).toHaveBeenCalledTimes(2);
 });
+
+test("the server's word on a field stands until that field is edited", async () => {
+  const errors = { cnic: 'Someone has this CNIC.' };
+  fillIn(() => Promise.reject(new ApiError({ status: 422, code: 'invalid', detail: '', errors })));
+  press('Save');
+  await shown(errors.cnic);
+  const [id, salary] = ['CNIC', 'Salary'].map(label => screen.getByLabelText(label));
+  fireEvent.changeText(salary, '60.000');
+  await waitFor(() => expect(salary).toHaveProp('aria-invalid', true), PATIENT);
+  expect(id).toHaveProp('accessibilityHint', errors.cnic);
+  fireEvent.changeText(id, '3520212345672');
+  await waitFor(() => expect(screen.queryByText(errors.cnic)).toBeNull(), PATIENT);
+});

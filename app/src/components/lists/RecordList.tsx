@@ -1,24 +1,22 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useWide } from '../../hooks/useWide';
-import { Button } from '../buttons/Button';
 import { Stack } from '../layout/Stack';
 import { RecordCard } from './RecordCard';
 import type { RecordsProps } from './records';
 import { RecordTable } from './RecordTable';
+import { type Paging, ShowMore } from './ShowMore';
 
 const PAGE_SIZE = 50;
 
 interface Props<Item> extends RecordsProps<Item> {
   empty: ReactNode;
   /** The infinite query behind the items, when the server holds more. */
-  paging?: { hasNextPage: boolean; isFetchingNextPage: boolean; fetchNextPage: () => unknown };
+  paging?: Paging;
 }
 
 /** A table on a wide screen and cards on a phone, drawn a page at a time. */
 export function RecordList<Item>({ empty, paging, ...records }: Props<Item>): ReactNode {
-  const { t } = useTranslation();
   const wide = useWide();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const loaded = records.items.length;
@@ -44,17 +42,13 @@ export function RecordList<Item>({ empty, paging, ...records }: Props<Item>): Re
           ))}
         </Stack>
       )}
-      {(loaded > limit || paging?.hasNextPage) && (
-        <Stack align="center">
-          <Button
-            compact
-            variant="secondary"
-            label={t('action.showMore')}
-            loading={paging?.isFetchingNextPage}
-            onPress={showMore}
-          />
-        </Stack>
-      )}
+      <ShowMore
+        query={{
+          hasNextPage: loaded > limit || !!paging?.hasNextPage,
+          isFetchingNextPage: !!paging?.isFetchingNextPage,
+          fetchNextPage: showMore,
+        }}
+      />
     </Stack>
   );
 }

@@ -3,9 +3,9 @@ import type { Part } from '@paband/core/api/endpoint';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../hooks/useApiList';
-import { Button } from '../buttons/Button';
 import { QueryView } from '../feedback/QueryView';
 import { ListCard } from '../lists/ListCard';
+import { ShowMore } from '../lists/ShowMore';
 import { Text } from '../texts/Text';
 
 const AT_A_TIME = 8;
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function EmployeeMatches({ filter, children }: Props): ReactElement {
-  const { t } = useTranslation(['people', 'common']);
+  const { t } = useTranslation('people');
   const matches = useApiList(listEmployees, { query: { ...filter, limit: AT_A_TIME } });
   return (
     <QueryView query={matches}>
@@ -30,14 +30,7 @@ export function EmployeeMatches({ filter, children }: Props): ReactElement {
           ) : (
             <Text color="muted">{t('picker.nobody')}</Text>
           )}
-          {matches.hasNextPage && (
-            <Button
-              variant="link"
-              label={t('common:action.showMore')}
-              loading={matches.isFetchingNextPage}
-              onPress={() => void matches.fetchNextPage()}
-            />
-          )}
+          <ShowMore query={matches} />
         </>
       )}
     </QueryView>

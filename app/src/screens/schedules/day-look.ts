@@ -4,7 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
-import Sunrise from 'lucide-react-native/icons/sunrise';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Sunset from 'lucide-react-native/icons/sunset';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { Glyph } from '../../components/icons/Icon';
@@ -19,9 +19,9 @@ const DAY_TONES: Record<RosterKind, Tone> = {
 };
 
 /** The sky at the shift's start, which tells mornings, evenings and nights apart without reading. */
-export function shiftIcon({ start }: ShiftHours): Glyph {
+export function shiftIcon({ start, end }: ShiftHours): Glyph {
+  if (start === end) return SunMoon;
   if (start < '04:00' || start >= '18:00') return Moon;
-  if (start < '08:00') return Sunrise;
   return start < '13:00' ? Sun : Sunset;
 }
 

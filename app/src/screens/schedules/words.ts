@@ -13,10 +13,12 @@ import { i18n } from '../../i18n/i18n';
 
 const t = i18n.getFixedT(null, ['schedules', 'common']);
 
-/** "11:00 am – 3:00 pm, 7:00 pm – 11:00 pm" */
-export function hoursText({ start, end, gap }: ShiftHours): string {
-  if (!gap) return formatTimeRange(start, end);
-  return [formatTimeRange(start, gap.start), formatTimeRange(gap.end, end)].join(t('comma'));
+/** "11 am – 3 pm, 7:30 pm – 11 pm" */
+export function hoursText({ start, end, gap }: ShiftHours, between: string = t('comma')): string {
+  const stretches = gap
+    ? [formatTimeRange(start, gap.start), formatTimeRange(gap.end, end)]
+    : [formatTimeRange(start, end)];
+  return stretches.join(between).replaceAll(':00', '');
 }
 
 /** "Mon – Sat" for an unbroken run, and otherwise each day. */

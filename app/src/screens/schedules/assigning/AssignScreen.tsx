@@ -5,6 +5,7 @@ import { rotationPresets } from '@paband/core/schedules/rotations';
 import { localDate } from '@paband/core/time/dates';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type AnyObject, array } from 'yup';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { toast } from '../../../components/feedback/toast';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
@@ -29,11 +30,15 @@ type Params = NonNullable<ScreenParams['Assign']>;
 
 const PATTERNS = ['schedule', 'rotation'] as const;
 
-// The server takes a missing date for today; a person who cleared the field meant to type another.
-const schema = groupAssignmentInput.test(
-  'from',
-  (values, { createError }) => !!values.from || createError({ path: 'from', message: 'required' }),
-);
+const schema = groupAssignmentInput
+  // The ids come from the server, and checking thousands of them at each change would stall the form.
+  .shape({ employeeIds: array<AnyObject, string>().min(1).required() })
+  // The server takes a missing date for today; a person who cleared the field meant to type another.
+  .test(
+    'from',
+    (values, { createError }) =>
+      !!values.from || createError({ path: 'from', message: 'required' }),
+  );
 
 function AssignForm({
   employeeId,

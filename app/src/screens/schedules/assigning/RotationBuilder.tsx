@@ -10,13 +10,11 @@ import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { Card } from '../../../components/cards/Card';
 import { NumberField } from '../../../components/forms/NumberField';
 import { SelectField } from '../../../components/forms/SelectField';
 import { ToggleField } from '../../../components/forms/ToggleField';
 import { ChoiceChips } from '../../../components/inputs/ChoiceChips';
 import { FieldError } from '../../../components/inputs/FieldError';
-import { Grid } from '../../../components/layout/Grid';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { Text } from '../../../components/texts/Text';
@@ -24,6 +22,7 @@ import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { inWords } from '../../../i18n/error-text';
 
 const FEWEST_STEPS = 2;
+const DAYS_COLUMN = { width: 84 };
 
 interface Props {
   form: SchemaForm<GroupAssignmentInput>;
@@ -63,8 +62,13 @@ export function RotationBuilder({ form, schedules, presets }: Props): ReactEleme
         onChange={applyPreset}
       />
       {fields.map((field, i) => (
-        <Card key={field.id} quiet padding="md">
-          <Grid minWidth={170} gap="sm">
+        <Row
+          key={field.id}
+          align="start"
+          role="group"
+          aria-label={t('rotation.step', { number: i + 1 })}
+        >
+          <Stack grow>
             <SelectField
               form={form}
               name={`rotation.${i}.scheduleId`}
@@ -72,25 +76,21 @@ export function RotationBuilder({ form, schedules, presets }: Props): ReactEleme
               emptyLabel={t('assign.off')}
               options={schedules.map(({ id, name }) => ({ value: id, label: name }))}
             />
-            <Row align="end">
-              <Stack grow>
-                <NumberField
-                  form={form}
-                  name={`rotation.${i}.days`}
-                  label={t('rotation.days', { number: i + 1 })}
-                />
-              </Stack>
-              {fields.length > FEWEST_STEPS && (
-                <IconButton
-                  icon={X}
-                  color="muted"
-                  label={t('rotation.remove', { number: i + 1 })}
-                  onPress={() => remove(i)}
-                />
-              )}
-            </Row>
-          </Grid>
-        </Card>
+          </Stack>
+          <Stack style={DAYS_COLUMN}>
+            <NumberField form={form} name={`rotation.${i}.days`} label={t('rotation.days')} />
+          </Stack>
+          {fields.length > FEWEST_STEPS && (
+            <Stack style={{ alignSelf: 'flex-end' }}>
+              <IconButton
+                icon={X}
+                color="muted"
+                label={t('rotation.remove', { number: i + 1 })}
+                onPress={() => remove(i)}
+              />
+            </Stack>
+          )}
+        </Row>
       ))}
       <FieldError error={fault && inWords(fault)} />
       <Text color="muted">{t('rotation.cycle', { days: cycle })}</Text>

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { toast } from '../../../components/feedback/toast';
 import { Row } from '../../../components/layout/Row';
+import { Share } from '../../../components/layout/Share';
 import { askReason, confirm } from '../../../components/modals/ask';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { formatDateRange } from '../../../i18n/format';
@@ -44,24 +45,27 @@ function Decide({ leave }: Props): ReactElement {
   return (
     <Row wrap>
       {[leave.paid, !leave.paid].map((paid, i) => (
-        <Button
-          key={String(paid)}
-          compact
-          variant={i === 0 ? 'primary' : 'secondary'}
-          label={t(paid ? 'leave.approvePaid' : 'leave.approveUnpaid')}
-          disabled={busy}
-          onPress={() =>
-            report(approve.mutateAsync({ params, body: { paid } }), t('leave.approved'))
-          }
-        />
+        <Share key={String(paid)}>
+          <Button
+            compact
+            variant={i === 0 ? 'primary' : 'secondary'}
+            label={t(paid ? 'leave.approvePaid' : 'leave.approveUnpaid')}
+            disabled={busy}
+            onPress={() =>
+              report(approve.mutateAsync({ params, body: { paid } }), t('leave.approved'))
+            }
+          />
+        </Share>
       ))}
-      <Button
-        compact
-        variant="danger"
-        label={t('leave.reject')}
-        disabled={busy}
-        onPress={askToReject}
-      />
+      <Share>
+        <Button
+          compact
+          variant="danger"
+          label={t('leave.reject')}
+          disabled={busy}
+          onPress={askToReject}
+        />
+      </Share>
     </Row>
   );
 }

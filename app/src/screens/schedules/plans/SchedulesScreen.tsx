@@ -24,7 +24,12 @@ export function SchedulesScreen(): ReactElement {
   const schedules = useSchedules({ detailed: true });
   const columns: Column<Schedule>[] = [
     { title: t('form.name'), flex: 1.3, render: schedule => schedule.name },
-    { title: t('list.hours'), flex: 1.6, onCard: 'subtitle', render: hoursText },
+    {
+      title: t('list.hours'),
+      flex: 1.6,
+      onCard: 'subtitle',
+      render: schedule => hoursText(schedule),
+    },
     { title: t('form.weekdays'), flex: 1.2, render: schedule => weekdaysText(schedule.weekdays) },
     {
       title: t('week.total'),

@@ -23,7 +23,7 @@ import { hoursText } from '../words';
 const AXIS_STEP_MIN = 360;
 
 const styles = StyleSheet.create({
-  weekday: { width: 46 },
+  weekday: { width: 54 },
   track: { borderRadius: RADIUS.chip, height: 8, flexDirection: 'row' },
   stretch: { borderRadius: RADIUS.chip },
 });

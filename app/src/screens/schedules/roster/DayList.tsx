@@ -40,7 +40,7 @@ export function DayList({ days, schedules = [], onPress }: Props): ReactElement 
   function details({ hours, scheduleId, scheduledMin }: RosterDay): string | undefined {
     if (!hours) return undefined;
     const overnight = endsNextDay(hours) && t('day.endsNextDay');
-    return [scheduleName(schedules, scheduleId), formatDuration(scheduledMin), overnight]
+    return [formatDuration(scheduledMin), scheduleName(schedules, scheduleId) || overnight]
       .filter(Boolean)
       .join(' · ');
   }

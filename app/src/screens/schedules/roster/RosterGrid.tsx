@@ -74,7 +74,7 @@ function DayCell({ name, day, schedules, onPress }: CellProps): ReactElement {
   const { colors } = useTheme();
   const look = [styles.content, { backgroundColor: dayGround(day, colors) }];
   const title = day.hours ? scheduleName(schedules, day.scheduleId) : dayText(day);
-  const times = day.hours && hoursText(day.hours);
+  const times = day.hours && hoursText(day.hours, '\n');
   const content = (
     <>
       <Row gap="xs">

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { HeaderAction } from '../../../components/buttons/HeaderAction';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
-import { Grid } from '../../../components/layout/Grid';
 import { Page } from '../../../components/layout/Page';
+import { ShowMore } from '../../../components/lists/ShowMore';
 import { useApiList } from '../../../hooks/useApiList';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useWide } from '../../../hooks/useWide';
@@ -17,13 +17,11 @@ import { useAudiences } from '../../../navigation/audience';
 import { go } from '../../../navigation/go';
 import type { ScreenParams } from '../../../navigation/model';
 import { type Swap, SwapSheet } from '../assigning/SwapSheet';
-import { ShowMore } from '../ShowMore';
 import { useSchedules } from '../useSchedules';
 import { RosterCards } from './RosterCards';
 import { RosterFilters } from './RosterFilters';
 import { RosterGrid } from './RosterGrid';
 import { weekShown } from './weeks';
-import { WeekSwitcher } from './WeekSwitcher';
 
 const ROWS_AT_A_TIME = 25;
 
@@ -87,15 +85,13 @@ export function RosterScreen({
         )
       }
     >
-      <Grid minWidth={380}>
-        <WeekSwitcher monday={monday} onChange={next => go.setParams({ week: next })} />
-        <RosterFilters
-          schedules={schedules}
-          scheduleId={scheduleId}
-          locationId={locationId}
-          onSearch={setSearch}
-        />
-      </Grid>
+      <RosterFilters
+        monday={monday}
+        schedules={schedules}
+        scheduleId={scheduleId}
+        locationId={locationId}
+        onSearch={setSearch}
+      />
       <QueryView query={roster}>{rows}</QueryView>
       <ShowMore query={roster} />
       <SwapSheet swap={swap} onClose={() => setSwap(undefined)} />

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/buttons/Button';
-import { Stack } from '../../components/layout/Stack';
+import { Button } from '../buttons/Button';
+import { Stack } from '../layout/Stack';
 
-interface Props {
-  query: { hasNextPage: boolean; isFetchingNextPage: boolean; fetchNextPage: () => unknown };
+export interface Paging {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => unknown;
 }
 
-export function ShowMore({ query }: Props): ReactElement | null {
+export function ShowMore({ query }: { query: Paging }): ReactElement | null {
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (
@@ -17,7 +19,7 @@ export function ShowMore({ query }: Props): ReactElement | null {
         variant="secondary"
         label={t('action.showMore')}
         loading={query.isFetchingNextPage}
-        onPress={query.fetchNextPage}
+        onPress={() => void query.fetchNextPage()}
       />
     </Stack>
   );
