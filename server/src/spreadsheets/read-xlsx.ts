@@ -62,13 +62,20 @@ async function extentOf(xml: Buffer): Promise<{ rows: number; columns: number }>
   return extent;
 }
 
+// The library reads a failed formula as an empty cell, which would pass for "no joining date".
+function withErrorsAsText(sheet: Buffer): Buffer {
+  if (!sheet.includes(' t="e"')) return sheet;
+  return Buffer.from(sheet.toString('latin1').replaceAll(' t="e"', ' t="str"'), 'latin1');
+}
+
 async function measuredCopy(zip: Buffer): Promise<Buffer> {
   const parts = await unpackXml(zip);
   const total = { rows: 0, cells: 0 };
-  for (const xml of parts.values()) {
+  for (const [name, xml] of parts) {
     if (!xml.includes('sheetData')) continue;
     const { rows, columns } = await extentOf(xml);
     assertExtent((total.rows += rows), (total.cells += rows * columns));
+    parts.set(name, withErrorsAsText(xml));
   }
   return Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }).buffer);
 }

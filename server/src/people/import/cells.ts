@@ -30,6 +30,12 @@ const ROUNDED = /^(\d([.,]\d+)?e\+\d+|\d[.,]\d+e\d+|\d{6}0{7}|923\d{3}0{6})$/i;
 
 const CHOICES_SHOWN = 10;
 
+/** Writes out 3.520212345671E+12, which has kept every digit. */
+function withoutExponent(cell: string): string {
+  const [, decimals = '', exponent] = /^\d[.,](\d+)e\+?(\d+)$/i.exec(cell) ?? [];
+  return decimals.length >= Number(exponent) ? String(Number(cell.replace(',', '.'))) : cell;
+}
+
 function wordKey(word: string): string {
   return matchKey(word).replace(/[\s_+&,-]/g, '');
 }
@@ -56,7 +62,9 @@ const DECIMAL_COMMA = /^(\d{4,}|\d{1,3}(?:[.\s]\d{3})+),(\d\d?)$/;
 
 export function readRupees(cell: string): number | Unreadable {
   const [, whole, fraction] = DECIMAL_COMMA.exec(cell) ?? [];
-  const paisa = parseRupees(whole ? `${whole.replace(/\D/g, '')}.${fraction}` : cell);
+  const paisa = parseRupees(
+    whole ? `${whole.replace(/\D/g, '')}.${fraction}` : withoutExponent(cell),
+  );
   if (!Number.isNaN(paisa)) return paisa;
   return new Unreadable(ROUNDED.test(cell) ? 'cell_rounded_by_excel' : 'cell_not_rupees');
 }
@@ -67,7 +75,11 @@ export function readCode(cell: string): string | Unreadable {
 
 /** To see all the digits of a CNIC or mobile, people format it as a number, with commas and ".00". */
 export function readLongNumber(cell: string): string | Unreadable {
-  return readCode(cell.replace(/[.,]00?$/, '').replace(/[.,](?=[\d.,]+$)/g, ''));
+  return readCode(
+    withoutExponent(cell)
+      .replace(/[.,]00?$/, '')
+      .replace(/[.,](?=[\d.,]+$)/g, ''),
+  );
 }
 
 export function dateReader(order: DateOrder | undefined): CellReader<LocalDate> {

@@ -10,6 +10,8 @@ import type { Candidate } from './rows';
 type Known = Pick<EmployeeRow, 'id' | 'code' | 'codeKey' | 'name' | 'nameKey' | 'cnic'>;
 type Account = Pick<UserRow, 'id' | 'name' | 'email' | 'employeeId'>;
 
+type UniqueColumn = 'code' | 'cnic' | 'email';
+
 interface Staff {
   byCode: Map<string, Known>;
   byCnicAndName: Map<string, Known>;
@@ -56,23 +58,29 @@ function samePerson(staff: Staff, { input }: Candidate): Known | undefined {
 export async function planImport(db: CompanyDb, candidates: Candidate[]): Promise<ImportPlan> {
   const staff = await readStaff(db);
   const plan: ImportPlan = { newcomers: [], skipped: [], faults: [] };
-  const firstRows = { code: new Map<string, number>(), email: new Map<string, number>() };
+  const firstRows = new Map<string, number>();
+
+  /** False, with a fault, if an earlier row has the same `key`. */
+  function isFirst({ row, input }: Candidate, column: UniqueColumn, key: string): boolean {
+    const earlier = firstRows.get(`${column} ${key}`);
+    const value = input[column] ?? '';
+    if (earlier)
+      plan.faults.push({ row, column, value, code: 'cell_repeated', values: { row: earlier } });
+    else firstRows.set(`${column} ${key}`, row);
+    return !earlier;
+  }
 
   function claim(
-    { row, input }: Candidate,
+    candidate: Candidate,
     column: 'code' | 'email',
     holder?: { name: string },
-  ): void {
-    const value = input[column];
-    if (!value) return;
-    const key = matchKey(value);
-    const earlier = firstRows[column].get(key);
-    const taken: MessageCode = `employee_${column}_taken`;
-    if (holder)
-      plan.faults.push({ row, column, value, code: taken, values: { name: holder.name } });
-    else if (earlier)
-      plan.faults.push({ row, column, value, code: 'cell_repeated', values: { row: earlier } });
-    else firstRows[column].set(key, row);
+  ): boolean {
+    const value = candidate.input[column];
+    if (!value) return true;
+    if (!holder) return isFirst(candidate, column, matchKey(value));
+    const code: MessageCode = `employee_${column}_taken`;
+    plan.faults.push({ row: candidate.row, column, value, code, values: { name: holder.name } });
+    return false;
   }
 
   for (const candidate of candidates) {
@@ -83,7 +91,11 @@ export async function planImport(db: CompanyDb, candidates: Candidate[]): Promis
     }
     const account = staff.byEmail.get(candidate.input.email);
     const isOwner = account?.employeeId === null;
-    claim(candidate, 'code', staff.byCode.get(matchKey(candidate.input.code)));
+    const { code, cnic, name } = candidate.input;
+    // One person listed under two codes would be paid twice.
+    if (claim(candidate, 'code', staff.byCode.get(matchKey(code)))) {
+      isFirst(candidate, 'cnic', cnic + matchKey(name));
+    }
     claim(candidate, 'email', isOwner ? undefined : account);
     plan.newcomers.push(
       isOwner

@@ -2,6 +2,7 @@ import {
   getImportTemplate,
   IMPORT_COLUMNS,
   importEmployees,
+  type ImportColumn,
 } from '@paband/core/api/employee-import';
 import PQueue from 'p-queue';
 import { invalidField, Problem } from '../../http/problem';
@@ -11,6 +12,10 @@ import { spreadsheetDownload } from '../../spreadsheets/write';
 import { importFile } from './import-employees';
 
 const MAX_WAITING = 8;
+
+// The template formats these as text, or Excel would show 007 as 7 and a CNIC as 3.52021E+12.
+const KEPT_AS_TYPED: ImportColumn[] = ['code', 'cnic', 'phone'];
+const TEMPLATE_ROWS = 1000;
 
 // A full file takes many times its size in memory, so each server works on one at a time.
 const imports = new PQueue({ concurrency: 1 });
@@ -28,8 +33,12 @@ export const importRoutes: Route[] = [
   route(getImportTemplate, ({ query }) =>
     spreadsheetDownload(query.format, {
       name: 'employees',
-      columns: IMPORT_COLUMNS.map(title => ({ title, kind: 'text', value: () => null })),
-      rows: [],
+      columns: IMPORT_COLUMNS.map(title => ({
+        title,
+        kind: 'text',
+        value: () => (KEPT_AS_TYPED.includes(title) ? '' : null),
+      })),
+      rows: query.format === 'xlsx' ? Array.from({ length: TEMPLATE_ROWS }) : [],
     }),
   ),
 ];

@@ -33,8 +33,12 @@ const ROWS_PER_TURN = 100;
 const MEANS_EMPTY = /^([-–—]+|n\/a|na|nil|null)$/i;
 const TOTAL = /^((grand |sub ?)?totals?|کل|میزان|ٹوٹل):?$/i;
 
-function cellOf({ positions }: Layout, { cells }: TableRow, column: ImportColumn): string {
-  const cell = cells[positions.get(column) ?? -1] ?? '';
+function typedIn({ positions }: Layout, { cells }: TableRow, column: ImportColumn): string {
+  return cells[positions.get(column) ?? -1] ?? '';
+}
+
+function cellOf(layout: Layout, row: TableRow, column: ImportColumn): string {
+  const cell = typedIn(layout, row, column);
   return MEANS_EMPTY.test(cell) ? '' : cell;
 }
 
@@ -94,7 +98,7 @@ function readRow(layout: Layout, readers: Readers, row: TableRow): Candidate | F
   }
   return IMPORT_COLUMNS.flatMap(column => {
     const cause = unreadable[readers[column][0]];
-    const value = cellOf(layout, row, column);
+    const value = typedIn(layout, row, column);
     return cause ? { row: row.number, column, value, code: cause.code, values: cause.values } : [];
   });
 }

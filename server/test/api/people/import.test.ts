@@ -52,6 +52,14 @@ const listOf = (...people: object[]) => csv([HEADER, ...people.map(cells)]);
 const xlsx = (...tabs: SheetData[]) =>
   writeXlsx(tabs.map(data => ({ data, dateFormat: 'dd/mm/yyyy' }))).toBuffer();
 
+const FIRST_TAB = 'xl/worksheets/sheet1.xml';
+
+function rewritten(workbook: Uint8Array, part: string | RegExp, replacement: string) {
+  const parts = unzipSync(workbook);
+  const sheet = strFromU8(parts[FIRST_TAB]!).replace(part, replacement);
+  return zipSync({ ...parts, [FIRST_TAB]: strToU8(sheet) }, { level: 1 });
+}
+
 const upload = (file: string | Uint8Array, dryRun?: boolean) =>
   company.admin.call(importEmployees, { form: [['file', Buffer.from(file)]], query: { dryRun } });
 const refusalOf = async (file: string | Uint8Array) =>
@@ -61,7 +69,11 @@ const staff = async () => (await company.admin.call(listEmployees)).items;
 describe('a list as people save it', () => {
   it.each<[string, string | Buffer]>([
     ['mixed line ends', `${csv([HEADER])}\n${csv([cells()])}\r\n`],
-    ['number formats', listOf({ cnic: '3,520,212,345,671', phone: '3001234567.00', salary: '150.000,00' })],
+    [
+      'number formats',
+      listOf({ cnic: '3,520,212,345,671', phone: '3001234567.00', salary: '150.000,00' }),
+    ],
+    ['exponents that lost no digit', listOf({ cnic: '3.520212345671E+12', salary: '1,50000E+05' })],
     ['commas', csv([HEADER, cells()], ',')],
     ['Unicode text with tabs', Buffer.from(`\ufeff${csv([HEADER, cells()], '\t')}`, 'utf16le')],
     ['a byte-order mark and a sep line', `\ufeffsep=;\r\n${listOf({})}`],
@@ -134,6 +146,14 @@ describe('a list as people save it', () => {
     expect((await upload(template.toString() + cells().join())).items).toMatchObject([AS_STORED]);
   });
 
+  it('starts from a workbook that keeps a typed CNIC as text', async () => {
+    const template = await company.admin.call(getImportTemplate, { query: { format: 'xlsx' } });
+    const parts = unzipSync(template);
+    expect(strFromU8(parts[FIRST_TAB]!)).toMatch(/<c r="C900" s="[1-9]"/);
+    expect(strFromU8(parts['xl/styles.xml']!)).toContain('formatCode="@"');
+    expect(await refusalOf(template)).toMatchObject({ code: 'sheet_no_rows' });
+  });
+
   it('has its doubtful dates settled by the others in the column', async () => {
     const { items } = await upload(
       listOf({ 'joined on': '03/04/2024' }, { ...BILAL, 'joined on': '25/03/2024' }),
@@ -191,6 +211,7 @@ describe('importing', () => {
     ['salary', '45.000', '"45.000" is not a clear amount'],
     ['salary', '45,00', 'not a clear amount'],
     ['salary', '4.50E+04', 'Excel turned this'],
+    ['salary', 'N/A', 'Fill this in'],
     ['salary', '-5', 'from Rs 0'],
     ['verify', 'yes', 'none, face, voice'],
     ['field worker', 'sometimes', 'yes or no'],
@@ -208,6 +229,19 @@ describe('importing', () => {
     expect(errors.map(error => error.code)).toEqual([
       'employee_code_taken',
       'employee_email_taken',
+    ]);
+  });
+
+  it('refuses one person listed under two codes', async () => {
+    const { errors } = await upload(listOf({}, { code: 'A2' }));
+    expect(errors).toMatchObject([{ row: 3, column: 'cnic', code: 'cell_repeated' }]);
+  });
+
+  it("does not take a workbook's failed formula for an empty cell", async () => {
+    const failed = '<c r="L2" t="e"><f>VLOOKUP(A2,X:Y,2)</f><v>#N/A</v></c>';
+    const file = rewritten(await xlsx([HEADER, cells()]), /<c r="L2".*?<\/c>/, failed);
+    expect((await upload(file)).errors).toMatchObject([
+      { row: 2, column: 'joined on', value: '#N/A', code: 'cell_formula_failed' },
     ]);
   });
 
@@ -229,12 +263,8 @@ describe('importing', () => {
 });
 
 describe('a file that cannot be a staff list', () => {
-  async function workbookEndingIn(xml: string) {
-    const parts = unzipSync(await xlsx([HEADER, cells()]));
-    const path = 'xl/worksheets/sheet1.xml';
-    const sheet = strFromU8(parts[path]!).replace('</sheetData>', `${xml}</sheetData>`);
-    return zipSync({ ...parts, [path]: strToU8(sheet) }, { level: 1 });
-  }
+  const workbookEndingIn = async (xml: string) =>
+    rewritten(await xlsx([HEADER, cells()]), '</sheetData>', `${xml}</sheetData>`);
 
   it.each<[string, string, () => string | Uint8Array | Promise<Uint8Array>]>([
     ['is empty', 'sheet_no_header', () => ''],
