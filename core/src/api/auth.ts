@@ -1,5 +1,5 @@
 import { object, type InferType } from 'yup';
-import { accessCode, email, newPassword, password, says, text, uuid } from '../input/fields';
+import { accessCode, email, flag, newPassword, password, says, text, uuid } from '../input/fields';
 import { parseMobile } from '../input/identifiers';
 import { deviceShape } from './devices';
 import { endpoint, PEOPLE, ROLES } from './endpoint';
@@ -56,9 +56,9 @@ export const signIn = endpoint({
   method: 'POST',
   path: '/auth/signin',
   summary:
-    'Sign in by e-mail or mobile number. A 409 `choose_company` has `companies`: name one by `companyId` or `userId`',
+    'Sign in by e-mail or mobile number. Of several companies it takes the one joined last, or with `canChoose` answers 409 with `companies`: name one by `companyId` or `userId`',
   allow: 'anyone',
-  body: object({ email: login, password, companyId: uuid, userId: uuid }),
+  body: object({ email: login, password, canChoose: flag, companyId: uuid, userId: uuid }),
   response: signedIn,
 });
 

@@ -58,10 +58,12 @@ export const employeeShape = object({
   companyId: str,
   code: str,
   name: str,
-  // A manager gets none of these three for anyone else.
+  // A manager gets none of these four for anyone else.
   cnic: str.optional(),
   monthlySalaryPaisa: int.optional(),
   comingSalaries: listOf(object({ fromMonth: str, paisa: int })).optional(),
+  /** Null until a badge is issued. */
+  qrToken: str.nullable().optional(),
   phone: str,
   email: str.nullable(),
   role: choice(ROLES),

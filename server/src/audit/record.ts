@@ -23,7 +23,7 @@ export interface AuditEvent {
 function changesOf({ before = {}, after = {} }: AuditEvent): AuditChange[] {
   return Object.keys({ ...before, ...after })
     .map(field => ({ field, before: before[field] ?? null, after: after[field] ?? null }))
-    .filter(change => change.before !== change.after);
+    .filter(change => (change.before ?? '') !== (change.after ?? ''));
 }
 
 /** Call it in the transaction that makes the change. */

@@ -1,4 +1,5 @@
 import type { CompanyChoice, SignedIn, signIn } from '@paband/core/api/auth';
+import { maxBy } from 'es-toolkit';
 import { Problem } from '../http/problem';
 import type { Call } from '../http/route';
 import { limitFailures } from './attempts';
@@ -17,6 +18,13 @@ async function thoseOpenedBy(password: string, accounts: Account[]): Promise<Acc
   return opened.length > 0 ? opened : null;
 }
 
+/** For a program that cannot ask its user. A job that they still hold beats one that ended. */
+function inNewestCompany(accounts: Account[]): Account[] {
+  const open = accounts.filter(account => account.disabledAt === null);
+  const newest = maxBy(open.length > 0 ? open : accounts, account => account.createdAt);
+  return accounts.filter(account => account.companyId === newest?.companyId);
+}
+
 function theOnlyOne(accounts: Account[]): Account {
   const [account, another] = accounts;
   if (!account) throw new Problem(401, 'account_closed');
@@ -29,7 +37,7 @@ function theOnlyOne(accounts: Account[]): Account {
 
 export async function signInWithPassword(call: Call<typeof signIn>): Promise<SignedIn> {
   const { database } = call.services;
-  const { email, password, companyId, userId } = call.body;
+  const { email, password, canChoose, companyId, userId } = call.body;
   const login = parseLogin(email);
   const attempt = { kind: 'password', account: login.address } as const;
   const opened = await limitFailures(call, attempt, async () => {
@@ -41,7 +49,8 @@ export async function signInWithPassword(call: Call<typeof signIn>): Promise<Sig
   });
   if (!opened) throw new Problem(401, 'wrong_credentials');
 
-  const account = theOnlyOne(opened.filter(({ disabledAt }) => !isShutOut(disabledAt, call.now)));
+  const usable = opened.filter(({ disabledAt }) => !isShutOut(disabledAt, call.now));
+  const account = theOnlyOne(canChoose ? usable : inNewestCompany(usable));
   return database.forCompany(account.companyId).transaction(async tx => {
     // Locks the row, so that a password changed meanwhile cannot leave this session behind.
     const user = await tx

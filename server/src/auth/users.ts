@@ -1,4 +1,5 @@
 import { parseMobile } from '@paband/core/input/identifiers';
+import type { Instant } from '@paband/core/time/dates';
 import type { CompanyDb } from '../database/company-db';
 import type { Database } from '../database/database';
 import type { Channel, UserRow } from './tables';
@@ -9,7 +10,7 @@ export interface Login {
   address: string;
 }
 
-export type Account = UserRow & { passwordHash: string; companyName: string };
+export type Account = UserRow & { passwordHash: string; companyName: string; createdAt: Instant };
 
 export function parseLogin(typed: string): Login {
   const mobile = parseMobile(typed);
@@ -22,8 +23,14 @@ export function accountsWith(database: Database, { channel, address }: Login): P
   return database.acrossCompanies
     .selectFrom('users')
     .innerJoin('companies', 'companies.companyId', 'users.companyId')
+    .leftJoin('employees', join =>
+      join
+        .onRef('employees.companyId', '=', 'users.companyId')
+        .onRef('employees.id', '=', 'users.employeeId'),
+    )
     .selectAll('users')
     .select('companies.name as companyName')
+    .select(eb => eb.fn.coalesce('employees.createdAt', 'companies.createdAt').as('createdAt'))
     .where(`users.${channel}`, '=', address)
     .where('passwordHash', 'is not', null)
     .orderBy('companies.name')

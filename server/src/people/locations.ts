@@ -79,7 +79,7 @@ export const locationRoutes: Route[] = [
       await recordAudit(tx, call, {
         action: 'location_added',
         subject: location,
-        after: call.body,
+        after: { ...audited(location), archived: undefined },
       });
       return presentLocation(location);
     }),

@@ -8,6 +8,7 @@ import { reaches } from '../access/reach';
 import { companyFacts } from '../company/facts';
 import { fromJson } from '../database/columns';
 import type { Visit } from '../http/route';
+import { currentBadgeTokens } from '../kiosk/badges';
 import { enrolledKinds } from '../verification/enrolled-kinds';
 import type { EmployeeRecord } from './employee-records';
 import type { EmployeeRow } from './tables';
@@ -28,15 +29,16 @@ function privateFields(record: EmployeeRecord, month: Month): Partial<Employee> 
   };
 }
 
-/** Reads what it takes to show employees to the caller. `ids` are those who may have enrolled. */
+/** Reads what it takes to show these employees to the caller. */
 export async function employeePresenter(
-  { db, caller, now }: Visit,
+  { services, db, caller, now }: Visit,
   ids: string[],
 ): Promise<(record: EmployeeRecord) => Employee> {
   const today = localDate(now);
   const { rule, finalized } = await companyFacts(db);
   const { month } = periodHolding(today, rule.cutoffDay, finalized);
   const enrolled = await enrolledKinds(db, ids);
+  const badges = await currentBadgeTokens(db, services.keys, ids);
   return record => ({
     id: record.id,
     companyId: record.companyId,
@@ -56,7 +58,10 @@ export async function employeePresenter(
     joinedOn: record.joinedOn,
     leftOn: record.leftOn,
     trackedFrom: record.trackedFrom,
-    ...(reaches(caller, record, 'private') && privateFields(record, month)),
+    ...(reaches(caller, record, 'private') && {
+      ...privateFields(record, month),
+      qrToken: badges.get(record.id) ?? null,
+    }),
   });
 }
 

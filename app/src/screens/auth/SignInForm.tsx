@@ -15,7 +15,7 @@ import { saveSession } from '../../services/session/session';
 import { LoginField } from './LoginField';
 
 async function enter(body: Part<typeof signIn, 'body'>): Promise<void> {
-  await saveSession(await callApi(signIn, { body }));
+  await saveSession(await callApi(signIn, { body: { ...body, canChoose: true } }));
 }
 
 export function SignInForm(): ReactElement {

@@ -95,13 +95,19 @@ describe('sign-in', () => {
     expect((await trySignIn(server.api, invited.phone)).body).toEqual(wrong.body);
   });
 
-  it('lets the password pick between two companies, and asks when it fits both', async () => {
+  it('lets the password pick between two companies, and takes the newer or asks when it fits both', async () => {
     const phone = '03111234567';
     const [mill, shop] = [await sampleCompany(server.api), await sampleCompany(server.api)];
     await shop.admin.call(updateCompany, { body: { name: 'Anarkali Cloth' } });
-    const [atMill, atShop] = [await hire(mill, { phone }), await hire(shop, { phone })];
+    const atShop = await hire(shop, { phone });
+    server.clock.advance(1000);
+    const atMill = await hire(mill, { phone });
 
-    expect(await trySignIn(server.api, phone)).toMatchObject({
+    expect((await trySignIn(server.api, phone)).body).toMatchObject({
+      user: { employeeId: atMill.id },
+    });
+    const asking = { email: phone, password: TEST_PASSWORD, canChoose: true };
+    expect(await server.api.send(signIn, { body: asking })).toMatchObject({
       status: 409,
       body: {
         code: 'choose_company',
@@ -111,8 +117,8 @@ describe('sign-in', () => {
         ],
       },
     });
-    const body = { email: phone, password: TEST_PASSWORD, companyId: atMill.companyId };
-    expect((await server.api.call(signIn, { body })).user.employeeId).toBe(atMill.id);
+    const at = ({ companyId }: { companyId: string }) => ({ body: { ...asking, companyId } });
+    expect((await server.api.call(signIn, at(atShop))).user.employeeId).toBe(atShop.id);
 
     await atMill.api.call(changePassword, {
       body: { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD },
@@ -120,7 +126,7 @@ describe('sign-in', () => {
     expect((await trySignIn(server.api, phone)).body).toMatchObject({
       user: { employeeId: atShop.id },
     });
-    expect((await server.api.send(signIn, { body })).status).toBe(401);
+    expect((await server.api.send(signIn, at(atMill))).status).toBe(401);
   });
 
   it('never guesses between colleagues who share a phone and a password', async () => {

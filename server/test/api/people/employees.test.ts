@@ -15,6 +15,7 @@ import {
   TEST_PASSWORD,
   type SampleCompany,
 } from '../../../../dev/sample-company';
+import { badgeOf } from '../../../../dev/sample-kiosk';
 import { useTestServer } from '../../support/test-server';
 
 const server = useTestServer();
@@ -117,16 +118,19 @@ describe('the list', () => {
     expect(await namesFound('')).toEqual(['muhammad Ali Raza', 'Zara 100%!', 'کریم بخش']);
   });
 
-  it("shows a manager their team without anyone else's pay or CNIC", async () => {
+  it("shows a manager their team without anyone else's pay, CNIC or badge", async () => {
     const manager = await hire(company, { name: 'M', role: 'manager' });
     const member = await hire(company, { name: 'A', managerId: manager.id, cnic: '6110198765432' });
     const outsider = await add({ name: 'B' });
+    const qrToken = await badgeOf(company, member);
+    expect(outsider.qrToken).toBeNull();
+    expect(await company.admin.call(getEmployee, { params: member })).toMatchObject({ qrToken });
 
     const [a, m, ...others] = (await manager.api.call(listEmployees)).items;
     expect(others).toEqual([]);
     expect(m).toMatchObject({ cnic: manager.cnic, monthlySalaryPaisa: 6_000_000 });
     expect(await manager.api.call(getEmployee, { params: member })).toEqual(a);
-    expect(Object.keys(a!).join()).not.toMatch(/cnic|salar/i);
+    expect(Object.keys(a!).join()).not.toMatch(/cnic|salar|token/i);
     expect(await namesFound('6110198765432', manager.api)).toEqual([]);
     expect((await manager.api.send(getEmployee, { params: outsider })).status).toBe(404);
     expect(await namesFound('', member.api)).toEqual(['A']);

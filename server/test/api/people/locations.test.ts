@@ -80,4 +80,6 @@ it('ticks off the setup steps as they are done', async () => {
   expect(await company.admin.call(getSetup)).toEqual(begun);
   await hire(company);
   expect(await company.admin.call(getSetup)).toEqual({ ...begun, employees: true });
+  await company.admin.call(removeLocation, { params: company.location });
+  expect((await company.admin.call(getSetup)).location).toBe(false);
 });
