@@ -1,16 +1,19 @@
 import { changePassword } from '@paband/core/api/auth';
 import { updateCompany } from '@paband/core/api/company';
-import { createEmployee, inviteEmployee } from '@paband/core/api/employees';
-import { expect, type Page } from '@playwright/test';
+import {
+  createEmployee,
+  deactivateEmployee,
+  inviteEmployee,
+  reactivateEmployee,
+} from '@paband/core/api/employees';
+import { expect } from '@playwright/test';
 import { hire, sampleCompany, sampleEmployee, TEST_PASSWORD } from '../dev/sample-company';
+import { field, press, shown } from './support/controls';
 import { DESKTOP, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { expectSignedIn, signInAs, submitSignIn } from './support/sign-in';
 
-const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true });
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-
-test('signing up leads to a checklist with nothing done', async ({ page }) => {
+test('check 1: signing up leads to a checklist with nothing done', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Welcome to Paband' })).toBeVisible();
   await inspect(page, 'sign-in');
@@ -28,12 +31,17 @@ test('signing up leads to a checklist with nothing done', async ({ page }) => {
   await field(page, 'E-mail').fill(`${crypto.randomUUID()}@example.com`);
   await field(page, 'Password').fill(TEST_PASSWORD);
   await press(page, 'Create company');
-  await expect(page.getByText('0/4 steps done').filter({ visible: true })).toBeVisible();
+  await expect(shown(page, '0/4 steps done')).toBeVisible();
   await expect(page.getByText('Not done', { exact: true })).toHaveCount(4);
 });
 
-test('a worker joins with an invite code, after mistyping it', async ({ page, company }) => {
-  const { inviteCode } = await company.admin.call(createEmployee, { body: sampleEmployee(company) });
+test('a worker joins with an invite code, and is told when the account is closed', async ({
+  page,
+  company,
+}) => {
+  const { id, inviteCode } = await company.admin.call(createEmployee, {
+    body: sampleEmployee(company),
+  });
   await page.goto('/app/');
   await press(page, 'I have an invite code');
   await field(page, 'Invite code').fill('ACDE-FGHJ');
@@ -45,9 +53,22 @@ test('a worker joins with an invite code, after mistyping it', async ({ page, co
   await field(page, 'Invite code').fill(inviteCode!.toLowerCase());
   await press(page, 'Continue');
   await expectSignedIn(page);
+
+  await company.admin.call(deactivateEmployee, { params: { id }, body: {} });
+  await page.reload();
+  await expect(shown(page, 'Your account is closed')).toBeVisible();
+  await inspect(page, 'account-closed');
+  await company.admin.call(reactivateEmployee, { params: { id }, body: {} });
+  const reopened = page.waitForResponse(reply => reply.url().endsWith('/me') && reply.ok());
+  await press(page, 'Check again');
+  await reopened;
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('with no SMS gateway, a forgotten password is reset by a new invite', async ({ page, company }) => {
+test('with no SMS gateway, a forgotten password is reset by a new invite', async ({
+  page,
+  company,
+}) => {
   const worker = await hire(company);
   await page.goto('/app/');
   await submitSignIn(page, { phone: worker.phone, password: 'half remembered' });
@@ -75,6 +96,8 @@ test('someone with two jobs chooses the company', async ({ page, api, company })
   await hire(shop, { name: 'Asma Bibi', phone });
   await page.setViewportSize(DESKTOP);
   await page.goto('/app/');
+  await expect(shown(page, 'Clock in by face, voice or QR badge')).toBeVisible();
+  await inspect(page, 'sign-in');
   await submitSignIn(page, { phone });
   await expect(page.getByRole('button', { name: 'Ravi Textiles' })).toBeVisible();
   await inspect(page, 'choose-account');
@@ -94,7 +117,11 @@ test('sign-in switches to Urdu, refusals included, and keeps what was typed', as
   await inspect(page, 'sign-in-urdu');
 });
 
-test('a 401 refreshes once, and returns to sign-in if that is refused', async ({ page, api, company }) => {
+test('a 401 refreshes once, and returns to sign-in if that is refused', async ({
+  page,
+  api,
+  company,
+}) => {
   const refreshes: number[] = [];
   page.on('response', response => {
     if (response.url().endsWith('/auth/refresh')) refreshes.push(response.status());
@@ -113,7 +140,9 @@ test('a 401 refreshes once, and returns to sign-in if that is refused', async ({
   expect(refreshes).toEqual([200]);
 
   await page.goto('about:blank');
-  await company.admin.call(changePassword, { body: { currentPassword: TEST_PASSWORD, newPassword: 'changed elsewhere' } });
+  await company.admin.call(changePassword, {
+    body: { currentPassword: TEST_PASSWORD, newPassword: 'changed elsewhere' },
+  });
   await page.goto('/app/company');
   await expect(page.getByText('Your sign-in has ended.')).toBeVisible();
   expect(refreshes).toEqual([200, 401]);

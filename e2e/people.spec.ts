@@ -14,7 +14,12 @@ async function chooseFile(page: Page, button: string, text: string) {
   await chooser.setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
-test('a CNIC of 12 digits is refused, and once fixed an invite code is shown', async ({ page, company, api }) => {
+test('check 2: a CNIC of 12 digits is refused, and once fixed an invite code is shown', async ({
+  page,
+  context,
+  company,
+  api,
+}) => {
   await signInAs(page, company.owner);
   await page.goto('/app/employees/new');
   await field(page, 'Name').fill('Ayesha Khan');
@@ -37,19 +42,34 @@ test('a CNIC of 12 digits is refused, and once fixed an invite code is shown', a
   const code = await shown(page, INVITE_CODE).textContent();
   await expect(shown(page, 'Needed before they can clock in')).toBeVisible();
   await inspect(page, 'employee-added');
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await press(page, 'Copy the invite');
+  await expect.poll(() => page.evaluate('navigator.clipboard.readText()')).toContain(code);
 
   await press(page, 'Done');
   await expect(shown(page, 'Face not enrolled')).toBeVisible();
   await inspect(page, 'employees');
   await api.call(acceptInvite, { body: { code, password: TEST_PASSWORD } });
   expect((await company.admin.call(listEmployees)).items).toMatchObject([
-    { cnic: '3520212345671', monthlySalaryPaisa: 6_000_000, joinedOn: '2026-11-02', inviteAccepted: true },
+    {
+      cnic: '3520212345671',
+      monthlySalaryPaisa: 6_000_000,
+      joinedOn: '2026-11-02',
+      inviteAccepted: true,
+    },
   ]);
 });
 
-test('an admin finds someone, gives them a manager and a raise, then deactivates them', async ({ page, company }) => {
+test('an admin finds someone, gives them a manager and a raise, then deactivates them', async ({
+  page,
+  company,
+}) => {
   const manager = await hire(company, { name: 'Sana Malik', role: 'manager' });
-  const worker = await hire(company, { name: 'Bilal <b>Ahmed</b>', email: 'bilal@example.com', verify: 'face_voice' });
+  const worker = await hire(company, {
+    name: 'Bilal <b>Ahmed</b>',
+    email: 'bilal@example.com',
+    verify: 'face_voice',
+  });
   await page.setViewportSize(DESKTOP);
   await signInAs(page, company.owner);
   await page.goto('/app/employees');
@@ -82,10 +102,17 @@ test('an admin finds someone, gives them a manager and a raise, then deactivates
   await inspect(page, 'deactivate');
   await page.getByRole('dialog').getByRole('button', { name: 'Deactivate' }).click();
   await expect(page.getByRole('button', { name: 'Reactivate' })).toBeVisible();
-  expect(await company.admin.call(getEmployee, { params: worker })).toMatchObject({ managerId: manager.id, email: null, status: 'inactive' });
+  expect(await company.admin.call(getEmployee, { params: worker })).toMatchObject({
+    managerId: manager.id,
+    email: null,
+    status: 'inactive',
+  });
 });
 
-test('an import names its errors, previews the fixed file, and hands out codes', async ({ page, company }) => {
+test('an import names its errors, previews the fixed file, and hands out codes', async ({
+  page,
+  company,
+}) => {
   const staff = [
     'Staff list',
     'Name;Code;CNIC;Mobile;Location;Schedule;Salary;Joined on;Verify;Father name',
@@ -96,7 +123,10 @@ test('an import names its errors, previews the fixed file, and hands out codes',
   await signInAs(page, company.owner);
   await page.goto('/app/employees');
   await press(page, 'Import');
-  const [template] = await Promise.all([page.waitForEvent('download'), press(page, 'Download the template')]);
+  const [template] = await Promise.all([
+    page.waitForEvent('download'),
+    press(page, 'Download the template'),
+  ]);
   expect(template.suggestedFilename()).toBe('employees.xlsx');
   await inspect(page, 'import');
 

@@ -9,12 +9,19 @@ import { signInAs } from './support/sign-in';
 
 test('the checklist reaches each step, and counts the one that is done', async ({ page, api }) => {
   const email = `${crypto.randomUUID()}@example.com`;
-  await api.call(signUp, { body: { companyName: 'Chenab Mills', ownerName: 'Test Owner', email, password: TEST_PASSWORD } });
+  await api.call(signUp, {
+    body: { companyName: 'Chenab Mills', ownerName: 'Test Owner', email, password: TEST_PASSWORD },
+  });
   await signInAs(page, { email });
   await expect(shown(page, '0/4 steps done')).toBeVisible();
   await inspect(page, 'setup');
 
-  const steps = { 'Add a location': 'Locations', 'Add a schedule': 'Schedules', 'Set payroll rules': 'Payroll rules', 'Add employees': 'Employees' };
+  const steps = {
+    'Add a location': 'Locations',
+    'Add a schedule': 'Schedules',
+    'Set payroll rules': 'Payroll rules',
+    'Add employees': 'Employees',
+  };
   for (const [step, name] of Object.entries(steps)) {
     await page.goto('/app/');
     await page.getByRole('button', { name: step }).click();
@@ -30,9 +37,15 @@ test('the checklist reaches each step, and counts the one that is done', async (
   await expect(shown(page, 'Add a schedule first')).toBeVisible();
   await page.goto('/app/');
   await expect(shown(page, '1/4 steps done')).toBeVisible();
+  await inspect(page, 'setup-begun');
+  await press(page, 'Enter the working hours');
+  await expect(page).toHaveURL(/schedules\/new$/);
 });
 
-test('a location takes pasted coordinates, and keeps what was typed after a mistake', async ({ page, company }) => {
+test('a location takes pasted coordinates, and keeps what was typed after a mistake', async ({
+  page,
+  company,
+}) => {
   await signInAs(page, company.owner);
   await page.goto('/app/locations');
   await press(page, 'Add location');
@@ -51,7 +64,12 @@ test('a location takes pasted coordinates, and keeps what was typed after a mist
   await press(page, 'Save');
   await expect(shown(page, 'Plot 14, Korangi Industrial Area')).toBeVisible();
   await inspect(page, 'locations');
-  expect((await company.admin.call(listLocations)).items[0]).toMatchObject({ name: 'Godown', lat: 24.85, lng: 67.125, radiusM: 300 });
+  expect((await company.admin.call(listLocations)).items[0]).toMatchObject({
+    name: 'Godown',
+    lat: 24.85,
+    lng: 67.125,
+    radiusM: 300,
+  });
 });
 
 test('a location in use is archived, and can be restored', async ({ page, company }) => {

@@ -5,7 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useAudiences } from '../../navigation/audience';
 import { go } from '../../navigation/go';
-import { Banner } from '../feedback/Banner';
+import { SPACE } from '../../themes/theme';
+import { Button } from '../buttons/Button';
+import { Card } from '../cards/Card';
+import { Icon } from '../icons/Icon';
+import { Row } from '../layout/Row';
+import { Text } from '../texts/Text';
 
 /** Leads back to the checklist once this screen's step is done, while others remain. */
 export function SetupReminder({ step }: { step: keyof SetupProgress }): ReactElement | null {
@@ -13,14 +18,16 @@ export function SetupReminder({ step }: { step: keyof SetupProgress }): ReactEle
   const progress = useApiQuery(getSetup, {}, { enabled: useAudiences().includes('admin') }).data;
   const steps = Object.values(progress ?? {});
   if (!progress?.[step] || steps.every(Boolean)) return null;
+  const fraction = `${steps.filter(Boolean).length}/${steps.length}`;
   return (
-    <Banner
-      tone="success"
-      icon={ListChecks}
-      message={t('checklist.progress', {
-        fraction: `${steps.filter(Boolean).length}/${steps.length}`,
-      })}
-      action={{ label: t('checklist.resume'), onPress: () => go.to('Setup') }}
-    />
+    <Card quiet padding="none">
+      <Row wrap justify="between" gap="none" style={{ paddingStart: SPACE.md }}>
+        <Row>
+          <Icon icon={ListChecks} color="success" />
+          <Text>{t('checklist.progress', { fraction })}</Text>
+        </Row>
+        <Button variant="link" label={t('checklist.resume')} onPress={() => go.to('Setup')} />
+      </Row>
+    </Card>
   );
 }

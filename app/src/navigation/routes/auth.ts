@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n/i18n';
-import { AccountWatcher } from '../../services/account/AccountWatcher';
+import { AccountWatcher } from '../../screens/auth/AccountWatcher';
 import type { Area } from '../model';
 
 declare module '../model' {

@@ -6,13 +6,13 @@ import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { toast } from '../../components/feedback/toast';
 import { Form } from '../../components/forms/Form';
-import { Page } from '../../components/layout/Page';
 import { Text } from '../../components/texts/Text';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { go } from '../../navigation/go';
 import { callApi } from '../../services/api/client';
 import { Introduction } from './Introduction';
 import { LoginField } from './LoginField';
+import { WelcomePage } from './WelcomePage';
 
 export function RequestResetScreen(): ReactElement {
   const { t } = useTranslation('auth');
@@ -25,7 +25,7 @@ export function RequestResetScreen(): ReactElement {
     go.to('ConfirmReset');
   });
   return (
-    <Page width="narrow">
+    <WelcomePage>
       <Introduction icon={KeyRound} text={t('forgot.intro')} />
       <Form form={form} submitLabel={t('forgot.submit')} freeToLeave>
         <LoginField form={form} name="email" />
@@ -43,6 +43,6 @@ export function RequestResetScreen(): ReactElement {
           {t('forgot.otherWay')}
         </Text>
       )}
-    </Page>
+    </WelcomePage>
   );
 }

@@ -8,15 +8,16 @@ import { Banner } from '../../components/feedback/Banner';
 import { RestartNotice } from '../../components/feedback/RestartNotice';
 import { toast } from '../../components/feedback/toast';
 import { Logo } from '../../components/icons/Logo';
-import { Page } from '../../components/layout/Page';
 import { Row } from '../../components/layout/Row';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/texts/Text';
 import { go } from '../../navigation/go';
 import { setPreference, usePreferences } from '../../services/preferences/preferences';
 import { useSession } from '../../services/session/session';
+import { SPACE } from '../../themes/theme';
 import { ServerChoice } from './ServerChoice';
 import { SignInForm } from './SignInForm';
+import { WelcomePage } from './WelcomePage';
 
 function OtherLanguageButton(): ReactElement {
   const { t } = useTranslation('profile');
@@ -36,45 +37,51 @@ export function SignInScreen(): ReactElement {
   const expired = useSession(state => state.expired);
   const hasServer = useSession(state => state.serverUrl !== '');
   return (
-    <Page title={null} width="narrow" actions={<OtherLanguageButton />}>
-      <Stack align="center" gap="xs">
-        <Logo size={88} />
-        <Text variant="welcome" heading={1} align="center">
-          {t('signIn.welcome')}
-        </Text>
-        <Text color="muted" align="center">
-          {t('signIn.tagline')}
-        </Text>
-      </Stack>
-      <RestartNotice />
-      {expired && <Banner tone="warning" message={t('signIn.expired')} />}
-      {hasServer ? (
-        <>
-          <SignInForm />
-          <Stack gap="sm">
-            <Row justify="center">
+    <WelcomePage title={null} actions={<OtherLanguageButton />}>
+      <Stack grow justify="center" style={{ paddingBottom: SPACE.xxl }}>
+        <Stack align="center" gap="xs" style={{ marginBottom: SPACE.md }}>
+          <Logo size={88} />
+          <Text variant="welcome" heading={1} align="center">
+            {t('signIn.welcome')}
+          </Text>
+          <Text color="muted" align="center">
+            {t('signIn.tagline')}
+          </Text>
+        </Stack>
+        <RestartNotice />
+        {expired && <Banner tone="warning" message={t('signIn.expired')} />}
+        {hasServer ? (
+          <>
+            <SignInForm />
+            <Stack gap="sm">
+              <Row justify="center">
+                <Button
+                  variant="link"
+                  label={t('signIn.forgot')}
+                  onPress={() => go.to('RequestReset')}
+                />
+              </Row>
               <Button
-                variant="link"
-                label={t('signIn.forgot')}
-                onPress={() => go.to('RequestReset')}
+                variant="secondary"
+                icon={Ticket}
+                label={t('signIn.invite')}
+                onPress={() => go.to('AcceptInvite')}
               />
-            </Row>
-            <Button
-              variant="secondary"
-              icon={Ticket}
-              label={t('signIn.invite')}
-              onPress={() => go.to('AcceptInvite')}
-            />
-            <Row wrap justify="center">
-              <Button variant="link" label={t('signIn.signUp')} onPress={() => go.to('SignUp')} />
-              <Button variant="link" label={t('signIn.kiosk')} onPress={() => go.to('PairKiosk')} />
-            </Row>
-          </Stack>
-        </>
-      ) : (
-        <Banner message={t('server.needed')} />
-      )}
-      {Platform.OS !== 'web' && <ServerChoice />}
-    </Page>
+              <Row wrap justify="center">
+                <Button variant="link" label={t('signIn.signUp')} onPress={() => go.to('SignUp')} />
+                <Button
+                  variant="link"
+                  label={t('signIn.kiosk')}
+                  onPress={() => go.to('PairKiosk')}
+                />
+              </Row>
+            </Stack>
+          </>
+        ) : (
+          <Banner message={t('server.needed')} />
+        )}
+        {Platform.OS !== 'web' && <ServerChoice />}
+      </Stack>
+    </WelcomePage>
   );
 }

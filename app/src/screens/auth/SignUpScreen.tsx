@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Form } from '../../components/forms/Form';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { TextField } from '../../components/forms/TextField';
-import { Page } from '../../components/layout/Page';
 import { Text } from '../../components/texts/Text';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { callApi } from '../../services/api/client';
 import { saveSession } from '../../services/session/session';
+import { WelcomePage } from './WelcomePage';
 
 const EMPTY = { companyName: '', ownerName: '', email: '', password: '' };
 
@@ -21,7 +21,7 @@ export function SignUpScreen(): ReactElement {
     saveSession(await callApi(signUp, { body })),
   );
   return (
-    <Page width="narrow">
+    <WelcomePage>
       <Text color="muted">{t('signUp.intro')}</Text>
       <Form form={form} submitLabel={t('signUp.submit')}>
         <TextField
@@ -55,6 +55,6 @@ export function SignUpScreen(): ReactElement {
           isNew
         />
       </Form>
-    </Page>
+    </WelcomePage>
   );
 }

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Select } from '../../components/inputs/Select';
@@ -12,7 +13,7 @@ import type { Column } from '../../components/lists/records';
 import { useApiList } from '../../hooks/useApiList';
 import { formatDateTimeAt } from '../../i18n/format';
 import { go } from '../../navigation/go';
-import { describeChange } from './describe-change';
+import { describeChanges } from './describe-change';
 
 export function AuditLogScreen(filter: { action?: string }): ReactElement {
   const { t } = useTranslation(['company', 'common']);
@@ -24,7 +25,7 @@ export function AuditLogScreen(filter: { action?: string }): ReactElement {
     { title: t('audit.subject'), render: entry => entry.subjectName, flex: 3, onCard: 'subtitle' },
     {
       title: t('audit.changes'),
-      render: entry => entry.changes.map(describeChange).join('\n'),
+      render: entry => describeChanges(entry.changes),
       flex: 6,
       onCard: 'chips',
     },
@@ -34,13 +35,15 @@ export function AuditLogScreen(filter: { action?: string }): ReactElement {
 
   return (
     <Page width="full" subtitle={t('audit.subtitle')} onRefresh={entries.refetch}>
-      <Select
-        label={t('audit.filter')}
-        emptyLabel={t('common:all')}
-        options={AUDIT_ACTIONS.map(value => ({ value, label: t(`audit.action.${value}`) }))}
-        value={action ?? null}
-        onChange={chosen => go.setParams({ action: chosen ?? undefined })}
-      />
+      <View style={{ maxWidth: 400 }}>
+        <Select
+          label={t('audit.filter')}
+          emptyLabel={t('common:all')}
+          options={AUDIT_ACTIONS.map(value => ({ value, label: t(`audit.action.${value}`) }))}
+          value={action ?? null}
+          onChange={chosen => go.setParams({ action: chosen ?? undefined })}
+        />
+      </View>
       <QueryView query={entries}>
         {({ items }) => (
           <RecordList

@@ -47,11 +47,17 @@ function describeValue(field: string, value: AuditValue): string {
   return instant.isValidSync(value) ? formatDateTimeAt(value) : value;
 }
 
-export function describeChange({ field, before, after }: AuditChange): string {
+function describeChange({ field, before, after }: AuditChange): string {
   const shape = before === null ? 'set' : after === null ? 'cleared' : 'changed';
   return i18n.t(`company:audit.change.${shape}`, {
     field: wordsFor('company:audit.field', field),
     before: describeValue(field, before),
     after: describeValue(field, after),
   });
+}
+
+/** An edit gets a line for each field. The many fields of a new record run on. */
+export function describeChanges(changes: AuditChange[]): string {
+  const isEdit = changes.some(({ before, after }) => before !== null && after !== null);
+  return changes.map(describeChange).join(isEdit ? '\n' : ' · ');
 }

@@ -47,7 +47,13 @@ function PersonFields({ form, employee }: Props): ReactElement {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <TextField form={form} name="cnic" label={t('field.cnic')} inputMode="numeric" />
+        <TextField
+          form={form}
+          name="cnic"
+          label={t('field.cnic')}
+          hint={t('form.cnicHint')}
+          inputMode="numeric"
+        />
         <TextField
           form={form}
           name="phone"

@@ -6,6 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
 import { HeaderAction } from '../../components/buttons/HeaderAction';
 import { Avatar } from '../../components/cards/Avatar';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -70,13 +71,10 @@ export function EmployeesScreen({
   const status = params.status === 'inactive' ? 'inactive' : 'active';
   const employees = useApiList(listEmployees, { query: { search, status, locationId } });
   const add = { icon: Plus, label: t('list.add'), onPress: () => go.to('NewEmployee') };
+  const bringIn = { icon: FileUp, onPress: () => go.to('ImportEmployees') };
   const actions = (
     <>
-      <HeaderAction
-        icon={FileUp}
-        label={t('list.import')}
-        onPress={() => go.to('ImportEmployees')}
-      />
+      <HeaderAction {...bringIn} label={t('list.import')} />
       <HeaderAction primary {...add} />
     </>
   );
@@ -89,12 +87,15 @@ export function EmployeesScreen({
         message={t('list.noMatchMessage')}
       />
     ) : (
-      <EmptyState
-        icon={Users}
-        title={t('list.emptyTitle')}
-        message={t('list.emptyMessage')}
-        action={add}
-      />
+      <Stack align="center" gap="none">
+        <EmptyState
+          icon={Users}
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+          action={add}
+        />
+        <Button variant="link" {...bringIn} label={t('list.importFile')} />
+      </Stack>
     );
 
   return (

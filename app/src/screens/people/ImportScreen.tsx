@@ -1,8 +1,9 @@
 import { importEmployees } from '@paband/core/api/employee-import';
 import { MINUTE } from '@paband/core/time/dates';
 import FileUp from 'lucide-react-native/icons/file-up';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { toast } from '../../components/feedback/toast';
@@ -19,6 +20,17 @@ import { ImportResult } from './ImportResult';
 import { WorkplaceGate } from './WorkplaceGate';
 
 const UPLOAD_TIMEOUT = 5 * MINUTE;
+
+/** Keeps the buttons a sensible width under a table as wide as the window. */
+function Buttons({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View style={{ alignSelf: 'center', maxWidth: 600, width: '100%' }}>
+      <Grid minWidth={260} gap="sm">
+        {children}
+      </Grid>
+    </View>
+  );
+}
 
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation(['people', 'common']);
@@ -38,14 +50,14 @@ export function ImportScreen(): ReactElement {
   if (adding.data?.errorCount === 0) {
     const done = <Button label={t('common:action.done')} onPress={() => go.to('Employees')} />;
     return (
-      <Page key="done" width="full" footer={done}>
+      <Page key="done" width="full" footer={<Buttons>{done}</Buttons>}>
         <ImportResult items={adding.data.items} />
       </Page>
     );
   }
 
   const buttons = (
-    <Grid minWidth={260} gap="sm">
+    <Buttons>
       {ready > 0 && (
         <Button
           label={t('import.confirm', { count: ready })}
@@ -61,7 +73,7 @@ export function ImportScreen(): ReactElement {
         disabled={adding.isPending}
         onPress={() => void chooseFile().catch(toast.failure)}
       />
-    </Grid>
+    </Buttons>
   );
   const controls = (
     <>

@@ -97,6 +97,13 @@ export function LocationForm({ location, onSave }: Props): ReactElement {
       />
       <MyPositionButton onFound={movePin} />
       {pin && !isNearPakistan(pin) && <Banner tone="warning" message={t('location.abroad')} />}
+      <NumberField
+        form={form}
+        name="radiusM"
+        label={t('location.radius')}
+        unit={t('location.metres')}
+        hint={t('location.radiusHint')}
+      />
       {pin && (
         <Stack gap="xs">
           <Card padding="none" style={{ overflow: 'hidden' }}>
@@ -112,13 +119,6 @@ export function LocationForm({ location, onSave }: Props): ReactElement {
           </Text>
         </Stack>
       )}
-      <NumberField
-        form={form}
-        name="radiusM"
-        label={t('location.radius')}
-        unit={t('location.metres')}
-        hint={t('location.radiusHint')}
-      />
     </Form>
   );
 }

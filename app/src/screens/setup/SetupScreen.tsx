@@ -1,93 +1,100 @@
+import { getCompany } from '@paband/core/api/company';
 import { getSetup, type SetupProgress } from '@paband/core/api/setup';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Tablet from 'lucide-react-native/icons/tablet';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useTheme } from 'styled-components/native';
 import { Button } from '../../components/buttons/Button';
-import { Card } from '../../components/cards/Card';
-import { Chip } from '../../components/cards/Chip';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Page } from '../../components/layout/Page';
 import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { Stack } from '../../components/layout/Stack';
 import { ListCard } from '../../components/lists/ListCard';
 import { ListRow } from '../../components/lists/ListRow';
 import { Text } from '../../components/texts/Text';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { go } from '../../navigation/go';
-import { RADIUS, SPACE } from '../../themes/theme';
+import { ProgressRing } from './ProgressRing';
+import { SetupStep } from './SetupStep';
 
 const STEPS = [
-  { key: 'location', screen: 'Locations', icon: MapPin },
-  { key: 'schedule', screen: 'Schedules', icon: CalendarClock },
-  { key: 'employees', screen: 'Employees', icon: Users },
-  { key: 'payrollRules', screen: 'PayrollRules', icon: Banknote },
+  { step: 'location', icon: MapPin, screen: 'Locations', form: 'NewLocation' },
+  { step: 'schedule', icon: CalendarClock, screen: 'Schedules', form: 'NewSchedule' },
+  { step: 'employees', icon: Users, screen: 'Employees', form: 'NewEmployee' },
+  { step: 'payrollRules', icon: Banknote, screen: 'PayrollRules', form: 'PayrollRules' },
 ] as const;
 
-function StepsBar({ done }: { done: number }): ReactElement {
-  const { colors } = useTheme();
-  const segment = { borderRadius: RADIUS.pill, flex: 1, height: SPACE.sm };
+const EXTRAS = [
+  { extra: 'kiosk', icon: Tablet, screen: 'Kiosks' },
+  { extra: 'holidays', icon: Flag, screen: 'Holidays' },
+] as const;
+
+function Afterwards(): ReactElement {
+  const { t } = useTranslation('setup');
   return (
-    <Row aria-hidden gap="xs">
-      {STEPS.map(({ key }, index) => (
-        <View
-          key={key}
-          style={[segment, { backgroundColor: index < done ? colors.accent : colors.divider }]}
-        />
-      ))}
-    </Row>
+    <>
+      <Button label={t('checklist.openBoard')} onPress={() => go.to('Board')} />
+      <Section title={t('extras.title')}>
+        <ListCard>
+          {EXTRAS.map(({ extra, icon, screen }) => (
+            <ListRow
+              key={extra}
+              icon={icon}
+              title={t(`extras.${extra}.title`)}
+              subtitle={t(`extras.${extra}.hint`)}
+              onPress={() => go.to(screen)}
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </>
   );
 }
 
 function Checklist({ progress }: { progress: SetupProgress }): ReactElement {
   const { t } = useTranslation('setup');
-  const done = STEPS.filter(step => progress[step.key]).length;
-  const next = STEPS.find(step => !progress[step.key]);
+  const done = STEPS.filter(({ step }) => progress[step]).length;
+  const next = STEPS.find(({ step }) => !progress[step])?.step;
   return (
     <>
-      <Card quiet>
-        <Text variant="button" weight="bold" heading={2}>
-          {t(next ? 'checklist.welcome' : 'checklist.finished')}
-        </Text>
-        <StepsBar done={done} />
-        <Text color="muted">
-          {t('checklist.progress', { fraction: `${done}/${STEPS.length}` })}
-        </Text>
-      </Card>
-      <ListCard>
-        {STEPS.map(({ key, screen, icon }) => (
-          <ListRow
-            key={key}
+      <Row gap="lg">
+        <ProgressRing done={done} total={STEPS.length} />
+        <Stack grow gap="xs">
+          <Text variant="button" weight="bold" heading={2}>
+            {t(next ? 'checklist.welcome' : 'checklist.finished')}
+          </Text>
+          <Text color="muted">
+            {t('checklist.progress', { fraction: `${done}/${STEPS.length}` })}
+          </Text>
+        </Stack>
+      </Row>
+      <Stack gap="md">
+        {STEPS.map(({ step, icon, screen, form }) => (
+          <SetupStep
+            key={step}
+            step={step}
             icon={icon}
-            title={t(`checklist.${key}.title`)}
-            subtitle={t(`checklist.${key}.hint`)}
-            trailing={
-              progress[key] ? (
-                <Chip tone="success" icon={Check} label={t('checklist.done')} />
-              ) : (
-                <Chip label={t('checklist.notDone')} />
-              )
-            }
-            onPress={() => go.to(screen)}
+            done={progress[step]}
+            onOpen={() => go.to(screen)}
+            onStart={step === next ? () => go.to(form) : undefined}
           />
         ))}
-      </ListCard>
-      <Button
-        label={t(next ? 'checklist.next' : 'checklist.openBoard')}
-        onPress={() => go.to(next?.screen ?? 'Board')}
-      />
+      </Stack>
+      {!next && <Afterwards />}
     </>
   );
 }
 
 export function SetupScreen(): ReactElement {
   const setup = useApiQuery(getSetup);
+  const company = useApiQuery(getCompany).data;
   return (
-    <Page onRefresh={setup.refetch}>
+    <Page subtitle={company?.name} onRefresh={setup.refetch}>
       <QueryView query={setup}>{progress => <Checklist progress={progress} />}</QueryView>
     </Page>
   );

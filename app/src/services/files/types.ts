@@ -24,3 +24,9 @@ export interface PdfPagesProps {
   title: string;
   onError: () => void;
 }
+
+export interface TextSharing {
+  /** Null in a browser on plain HTTP, which has no clipboard. */
+  way: 'share' | 'copy' | null;
+  passOn(text: string): Promise<void>;
+}

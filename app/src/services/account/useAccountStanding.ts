@@ -3,6 +3,8 @@ import { MINUTE } from '@paband/core/time/dates';
 import { useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { ApiError } from '../api/api-error';
+import { queryClient } from '../api/query-client';
 import { restoreSession, saveSession, useSession } from '../session/session';
 import { exclusive } from '../storage/exclusive';
 
@@ -16,11 +18,14 @@ async function storeUser(user: User): Promise<void> {
 }
 
 /** Keeps the stored name and role, and with them the menu, in step with the server. */
-export function AccountWatcher(): null {
-  const { data: user } = useApiQuery(getMe, {}, { staleTime: MINUTE });
+export function useAccountStanding(): { closed: boolean; checkAgain: () => void } {
+  const { data: user, error } = useApiQuery(getMe, {}, { staleTime: MINUTE });
   useEffect(() => {
     // If the store refuses, the next token refresh brings the same news.
     if (user) storeUser(user).catch(() => undefined);
   }, [user]);
-  return null;
+  return {
+    closed: error instanceof ApiError && error.code === 'account_closed',
+    checkAgain: () => void queryClient.invalidateQueries(),
+  };
 }
