@@ -5,6 +5,7 @@ import { bundleCommand } from './build/bundle';
 import { buildFace } from './build/face';
 import { copyFonts } from './build/fonts';
 import { precompress } from './build/precompress';
+import { buildSheetWorker } from './build/sheets';
 import { buildVoice } from './build/voice';
 
 const ROOT = path.resolve(import.meta.dirname, '..');
@@ -16,6 +17,7 @@ await Promise.all([
   bundleCommand(outDir),
   buildFace(outDir),
   buildVoice(outDir),
+  buildSheetWorker(outDir),
   copyFonts(outDir),
   promisify(execFile)('npx', ['vite', 'build', '--emptyOutDir', '--outDir', `${outDir}/web`], {
     cwd: path.join(ROOT, 'app'),

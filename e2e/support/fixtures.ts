@@ -9,6 +9,9 @@ import { attachCamera, type FakeCamera } from './camera';
 
 export const DESKTOP = { width: 1280, height: 800 };
 
+// Chromium's own PDF viewer loads from the last two.
+const INSIDE_BROWSER = ['data:', 'chrome:', 'chrome-extension:'];
+
 interface TestFixtures {
   api: ApiClient;
   company: SampleCompany;
@@ -43,7 +46,8 @@ export const test = base.extend<TestFixtures, { server: ServerProcess }>({
       const faults: string[] = [];
       context.on('request', request => {
         const { origin, protocol } = new URL(request.url());
-        if (origin !== server.url && protocol !== 'data:') faults.push(`Asked ${request.url()}`);
+        if (origin !== server.url && !INSIDE_BROWSER.includes(protocol))
+          faults.push(`Asked ${request.url()}`);
       });
       context.on('console', message => {
         if (message.text().includes('Content Security Policy')) faults.push(message.text());
