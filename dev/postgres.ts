@@ -7,11 +7,12 @@ import { promisify } from 'node:util';
 import pg from 'pg';
 import { findPostgres } from './find-postgres';
 import { freePort } from './free-port';
+import { skipTestsOf } from './skipping';
 
 export interface Postgres {
   url: string;
-  /** Stops at once, as in a crash, and starts again. */
-  crashAndRestart(): Promise<void>;
+  /** Stops at once, as in a crash, and starts again once `meanwhile` is done. */
+  crashAndRestart(meanwhile?: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -20,6 +21,11 @@ function unprivilegedUser(): { uid: number; gid: number } | undefined {
   if (process.getuid?.() !== 0) return undefined;
   const idOfNobody = (flag: string): number => Number(execFileSync('id', [flag, 'nobody']));
   return { uid: idOfNobody('-u'), gid: idOfNobody('-g') };
+}
+
+/** Whether tests that need PostgreSQL must be skipped. */
+export function lacksPostgres(): boolean {
+  return !findPostgres() && skipTestsOf('PostgreSQL', 'PostgreSQL is not installed');
 }
 
 /** Starts a throwaway PostgreSQL server on loopback. */
@@ -43,7 +49,7 @@ export async function startPostgres(): Promise<Postgres> {
   await start();
   return {
     url: `postgres://paband@127.0.0.1:${port}/postgres`,
-    crashAndRestart: () => crash().then(start),
+    crashAndRestart: meanwhile => crash().then(meanwhile).finally(start),
     stop: () => crash().then(() => rmSync(folder, { recursive: true })),
   };
 }

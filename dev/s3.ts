@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { AwsClient } from 'aws4fetch';
 import { findPrograms } from './find-program';
+import { skipTestsOf } from './skipping';
 import { watchProcess } from './watch-process';
 
 export interface Bucket {
@@ -26,13 +27,9 @@ function findRclone(): string | undefined {
   );
 }
 
-/** Whether tests that need an object store must be skipped. In CI a missing one is an error. */
+/** Whether tests that need an object store must be skipped. */
 export function lacksS3(): boolean {
-  if (findRclone()) return false;
-  const reason = 'rclone 1.65 or later is not on PATH';
-  if (process.env.CI) throw new Error(`${reason}, and CI may not skip tests`);
-  console.warn(`Skipping the tests that need an object store: ${reason}.`);
-  return true;
+  return !findRclone() && skipTestsOf('an object store', 'rclone 1.65 or later is not on PATH');
 }
 
 /** Starts a throwaway S3-compatible store on loopback. */

@@ -39,3 +39,11 @@ export async function startServerProcess(
   const server = startCommand(['serve'], settings, dist);
   return { ...server, url: await server.printed(/ready at (http:\/\/[\d.:]+)\n/) };
 }
+
+/** Runs a `paband` command that must succeed, and gives what it printed. */
+export async function runCommand(args: string[], settings: ProcessSettings): Promise<string> {
+  const command = startCommand(args, settings);
+  if ((await command.exited) !== 0)
+    throw new Error(`paband ${args[0]} failed:\n${command.output()}`);
+  return command.output();
+}

@@ -20,7 +20,10 @@ export function openMatchers(
 ): Promise<Matchers> {
   const file = settings.MATCHERS_MODULE;
   if (file) {
-    log.warn(`Faces and voices are judged by ${file}, not by Paband's own matchers`);
+    log.warn(
+      { file },
+      "Faces and voices are judged by MATCHERS_MODULE, not by Paband's own matchers",
+    );
     return explaining('MATCHERS_MODULE cannot be loaded', () => matchersFrom(file));
   }
   const pool = { assetsDir, workers: settings.MATCHER_WORKERS };
