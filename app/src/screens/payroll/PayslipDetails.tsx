@@ -1,6 +1,6 @@
 import type { Payslip } from '@paband/core/api/payslips';
 import { workingOf } from '@paband/core/payroll/working';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/cards/Card';
 import { Divider } from '../../components/layout/Divider';
@@ -46,7 +46,7 @@ function Rates({ payslip }: { payslip: Payslip }): ReactElement {
   const dayRate = formatExactRate(dayRatePaisa);
   return (
     <Section title={t('payslip.rates')} hint={t('payslip.rounding')}>
-      <Card quiet>
+      <Card>
         <KeyValue label={t('payslip.salary')} value={salary} />
         <KeyValue
           label={t('payslip.dayRate')}
@@ -75,7 +75,7 @@ function Attendance({ payslip }: { payslip: Payslip }): ReactElement {
       : days;
   return (
     <Section title={t('payslip.attendance')}>
-      <Card quiet gap="sm">
+      <Card gap="sm">
         <KeyValue label={t('common:term.worked')} value={formatDuration(payslip.workedMin)} />
         <KeyValue label={t('common:term.overtime')} value={formatDuration(payslip.otMin)} />
         <KeyValue label={t('common:term.late')} value={lateness} />
@@ -92,11 +92,15 @@ function Attendance({ payslip }: { payslip: Payslip }): ReactElement {
   );
 }
 
-/** All that it takes to check a payslip by hand. */
-export function PayslipDetails({ payslip }: { payslip: Payslip }): ReactElement {
+/** All that it takes to check a payslip by hand. The children go under the net pay. */
+export function PayslipDetails({
+  payslip,
+  children,
+}: PropsWithChildren<{ payslip: Payslip }>): ReactElement {
   return (
     <>
       <Lines payslip={payslip} />
+      {children}
       <Rates payslip={payslip} />
       <Attendance payslip={payslip} />
     </>

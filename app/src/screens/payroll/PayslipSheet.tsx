@@ -31,23 +31,24 @@ export function PayslipSheet({ payslip, issued, onClose }: Props): ReactElement 
     );
   return (
     <Sheet open title={employeeName} onClose={onClose}>
-      <PayslipDetails payslip={payslip} />
-      {issued ? (
+      <PayslipDetails payslip={payslip}>
+        {issued ? (
+          <Button
+            compact
+            icon={FileText}
+            label={t('payslip.openPdf')}
+            onPress={() => leaveFor('PayslipPdf', { id })}
+          />
+        ) : (
+          <Button compact icon={Plus} label={t('lines.add')} onPress={() => setAddingLine(true)} />
+        )}
         <Button
           compact
-          icon={FileText}
-          label={t('payslip.openPdf')}
-          onPress={() => leaveFor('PayslipPdf', { id })}
+          variant="secondary"
+          label={t('payslip.seeDays')}
+          onPress={() => leaveFor('EmployeeTimesheet', { id: employeeId, period: end })}
         />
-      ) : (
-        <Button compact icon={Plus} label={t('lines.add')} onPress={() => setAddingLine(true)} />
-      )}
-      <Button
-        compact
-        variant="secondary"
-        label={t('payslip.seeDays')}
-        onPress={() => leaveFor('EmployeeTimesheet', { id: employeeId, period: end })}
-      />
+      </PayslipDetails>
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { PAYSLIP_LINE_KINDS, type PayslipLineKind } from '@paband/core/payroll/m
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Chip } from '../../components/cards/Chip';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SearchBox } from '../../components/inputs/SearchBox';
@@ -13,17 +14,21 @@ import { Stack } from '../../components/layout/Stack';
 import { RecordList } from '../../components/lists/RecordList';
 import type { Column } from '../../components/lists/records';
 import { Text } from '../../components/texts/Text';
+import { useWide } from '../../hooks/useWide';
 import { formatMoney } from '../../i18n/format';
 import { PayslipSheet } from './PayslipSheet';
 
 const SEARCHED_FROM = 10;
+// In a narrower window a table of every line would break its amounts in two.
+const ROOM_FOR_ALL_LINES = 1240;
 
-const SIGNED_AMOUNTS: Record<PayslipLineKind, (payslip: Payslip) => number> = {
+const SIGNED_AMOUNTS: Record<PayslipLineKind | 'adjustments', (payslip: Payslip) => number> = {
   base: payslip => payslip.basePaisa,
   absence: payslip => -payslip.absenceDeductPaisa,
   late: payslip => -payslip.lateDeductPaisa,
   overtime: payslip => payslip.otPaisa,
   one_off: payslip => payslip.oneOffPaisa,
+  adjustments: payslip => payslip.netPaisa - payslip.basePaisa,
 };
 
 function matching(payslips: Payslip[], search: string): Payslip[] {
@@ -38,6 +43,8 @@ export function PayslipTable({ preview }: { preview: PayrollPreview }): ReactEle
   const { t } = useTranslation(['payroll', 'common']);
   const [search, setSearch] = useState('');
   const [openId, setOpenId] = useState<string>();
+  const { width } = useWindowDimensions();
+  const cramped = useWide() && width < ROOM_FOR_ALL_LINES;
   const { period, items, warnings } = preview;
   const opened = items.find(({ id }) => id === openId);
 
@@ -54,7 +61,8 @@ export function PayslipTable({ preview }: { preview: PayrollPreview }): ReactEle
     );
   }
 
-  const amounts = PAYSLIP_LINE_KINDS.map((kind): Column<Payslip> => ({
+  const kinds = cramped ? (['base', 'adjustments'] as const) : PAYSLIP_LINE_KINDS;
+  const amounts = kinds.map((kind): Column<Payslip> => ({
     title: t(`payslip.line.${kind}`),
     align: 'end',
     render(payslip) {

@@ -53,7 +53,6 @@ export function RulesForm({ rule }: { rule: PayrollRule }): ReactElement {
           form={form}
           name="otMultiplier"
           kind="decimal"
-          unit="×"
           label={t('rules.otMultiplier')}
           hint={t('rules.otHint')}
         />
