@@ -69,9 +69,6 @@ export function FenceDrawing(picture: FencePictureProps): ReactElement {
             {formatDistance(gridM)}
           </Text>
           <Icon icon={Navigation2} color="muted" size={12} />
-          <Text variant="caption" color="muted">
-            {t('map.north')}
-          </Text>
         </Row>
       </Row>
     </View>

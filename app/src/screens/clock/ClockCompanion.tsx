@@ -18,7 +18,7 @@ export function ClockCompanion(): null {
   useEffect(
     () =>
       usePunchFlow.subscribe(({ step }, before) => {
-        if (step !== before.step && step.name === 'done') announce(step.draft, step.outcome);
+        if (step !== before.step) announce(step);
       }),
     [],
   );

@@ -16,14 +16,18 @@ import { useOwnRecord } from '../../hooks/useOwnRecord';
 import { usePermission } from '../../hooks/usePermission';
 import { go } from '../../navigation/go';
 import { unansweredRejections } from '../../services/punching/standing';
+import { reminders } from '../../services/reminders/reminders';
 import { syncNow } from '../../services/sync/device-sync';
 import { ClockHeader, HEADER_HEIGHT } from './ClockHeader';
 import { LapseNotice } from './LapseNotice';
 import { PendingPill } from './PendingPill';
 import { PlaceRow } from './PlaceRow';
 import { PunchSteps } from './PunchSteps';
+import { ReminderToggle } from './ReminderToggle';
+import { ShiftPunches } from './ShiftPunches';
 import { Shortcuts } from './Shortcuts';
 import { StatusCard } from './StatusCard';
+import { UnconfirmedState } from './UnconfirmedState';
 import { useStanding } from './useStanding';
 import { Warnings } from './Warnings';
 
@@ -86,8 +90,7 @@ export function ClockScreen(): ReactElement {
       onRefresh={() => Promise.all([syncNow(), query.refetch()])}
       onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
     >
-      <QueryView query={query}>{() => <Warnings {...moment} />}</QueryView>
-      <LapseNotice {...moment} refreshed={query.isFetched} />
+      <QueryView query={query}>{() => <Warnings record={moment.record} />}</QueryView>
       <StatusCard {...moment}>
         {problem ? (
           <LocationNotice problem={problem} onRetry={retry} />
@@ -95,10 +98,14 @@ export function ClockScreen(): ReactElement {
           <PlaceRow fix={fix} location={location} />
         )}
       </StatusCard>
+      <UnconfirmedState standing={moment.standing} />
+      <LapseNotice {...moment} refreshed={query.isFetched} />
       {kindsNeeded(employee.verify).map(kind => (
         <MissingPermission key={kind} kind={SENSORS[kind]} />
       ))}
       <Shortcuts />
+      <ShiftPunches {...moment} />
+      {reminders.supported && <ReminderToggle />}
       <PunchSteps record={moment.record} />
     </Page>
   );

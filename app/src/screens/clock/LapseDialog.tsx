@@ -1,6 +1,6 @@
 import type { Stint } from '@paband/core/attendance/stints';
 import { shiftOn } from '@paband/core/schedules/shifts';
-import type { Instant } from '@paband/core/time/dates';
+import { localDate, type Instant } from '@paband/core/time/dates';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -102,7 +102,10 @@ export function LapseDialog({ record, now, stint, onClose }: Props): ReactElemen
     <Dialog
       open
       title={t('lapse.title')}
-      message={t('lapse.message', { when: formatDateTimeAt(stint.inAt) })}
+      message={t('lapse.message', {
+        day: formatDay(localDate(stint.inAt)),
+        time: formatTimeAt(stint.inAt),
+      })}
       onClose={onClose}
     >
       {picking ? <OtherTime stint={stint} closingAt={closingAt} onFiled={onClose} /> : choices}

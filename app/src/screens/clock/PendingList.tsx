@@ -55,12 +55,14 @@ function Item({ type, at, why, tone, children }: ItemProps): ReactElement {
 
 function WaitingItem({ entry }: { entry: QueueEntry }): ReactElement {
   const { t } = useTranslation('clock');
+  const saidAbove = useSyncStatus(({ failure }) => failure instanceof ApiError && failure.code);
   if (entry.kind === 'correction') {
     const { requestedType, requestedAt } = entry.request;
     return <Item tone="warning" type={requestedType} at={requestedAt} why={t('pending.request')} />;
   }
   const { punch, trouble, result, name } = entry;
-  const why = trouble ? inWords(trouble) : t(result ? 'pending.unchecked' : 'pending.unsent');
+  const ownTrouble = trouble && trouble !== saidAbove;
+  const why = ownTrouble ? inWords(trouble) : t(result ? 'pending.unchecked' : 'pending.unsent');
   return (
     <Item tone="warning" type={punch.type} at={punch.at} why={name ? `${name} · ${why}` : why} />
   );

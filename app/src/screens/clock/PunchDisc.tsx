@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -30,7 +31,10 @@ export function PunchDisc(): ReactElement {
   const next = useStanding(useOwnRecord().data)?.standing.allowed[0];
   const working = step.name === 'locating' || step.name === 'saving';
   const type = working ? step.draft.punch.type : (next ?? 'in');
-  const fill = type === 'out' ? colors.clockOut : colors.accent;
+  // The tick is the answer for someone who cannot read the toast.
+  const saved = step.name === 'done' && ['synced', 'queued'].includes(step.outcome.status);
+  const fill = type === 'out' && !saved ? colors.clockOut : colors.accent;
+  const action = type === 'break_end' ? 'resume' : type;
 
   function punch(): void {
     go.to('Clock');
@@ -40,7 +44,7 @@ export function PunchDisc(): ReactElement {
   return (
     <Touchable
       aria-busy={working}
-      disabled={!next || step.name !== 'idle'}
+      disabled={!next || (step.name !== 'idle' && !saved)}
       onPress={punch}
       style={[styles.ring, { borderColor: fill }]}
     >
@@ -48,7 +52,11 @@ export function PunchDisc(): ReactElement {
         {working ? (
           <ActivityIndicator aria-hidden color={colors.onAccent} />
         ) : (
-          <Icon icon={PUNCH_ICONS[type]} color="onAccent" />
+          <Icon
+            icon={saved ? Check : PUNCH_ICONS[type]}
+            size={saved ? 28 : SIZE.icon}
+            color="onAccent"
+          />
         )}
         <Text
           variant="caption"
@@ -57,7 +65,7 @@ export function PunchDisc(): ReactElement {
           align="center"
           allowFontScaling={false}
         >
-          {t(`punch.${type}`)}
+          {t(`punch.${saved ? 'saved' : action}`)}
         </Text>
       </View>
     </Touchable>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/feedback/toast';
 import { Toggle } from '../../components/inputs/Toggle';
+import { ListCard } from '../../components/lists/ListCard';
 import { chooseReminder, useReminderChoices } from '../../services/reminders/shift-reminder';
 import { ownerOf, useSession } from '../../services/session/session';
 
@@ -18,13 +19,15 @@ export function ReminderToggle(): ReactElement {
   }
 
   return (
-    <Toggle
-      inList
-      kind="switch"
-      icon={Bell}
-      label={t('reminder.switch')}
-      value={wanted}
-      onChange={choose}
-    />
+    <ListCard>
+      <Toggle
+        inList
+        kind="switch"
+        icon={Bell}
+        label={t('reminder.switch')}
+        value={wanted}
+        onChange={choose}
+      />
+    </ListCard>
   );
 }

@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactElement } from 'react';
@@ -9,16 +9,16 @@ import { Grid } from '../../components/layout/Grid';
 import { go } from '../../navigation/go';
 
 const TILES = [
-  ['Timesheet', ClipboardList],
   ['MyShifts', CalendarDays],
   ['Leave', TreePalm],
   ['MyPayslips', ReceiptText],
+  ['MyBadge', QrCode],
 ] as const;
 
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation('clock');
   return (
-    <Grid minWidth={78} gap="sm">
+    <Grid minWidth={64} gap="sm">
       {TILES.map(([name, icon]) => (
         <ShortcutTile
           key={name}

@@ -1,43 +1,32 @@
 import type { PunchType } from '@paband/core/attendance/vocabulary';
-import { rosterEntry } from '@paband/core/schedules/roster';
-import { localDate } from '@paband/core/time/dates';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Card } from '../../components/cards/Card';
 import { toast } from '../../components/feedback/toast';
-import { Divider } from '../../components/layout/Divider';
 import { Row } from '../../components/layout/Row';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/texts/Text';
 import { useOnline } from '../../hooks/useOnline';
 import { useWide } from '../../hooks/useWide';
-import { formatDay, formatDuration, formatTimeRange } from '../../i18n/format';
+import { formatDuration, formatTimeAt } from '../../i18n/format';
 import { sayAlreadyIn, startPunch, usePunchFlow } from '../../services/punching/punch-flow';
 import { CLOCK_STATE_TONES } from '../../themes/tones';
-import { DetailRow } from './DetailRow';
 import { PUNCH_ICONS } from './punch-icons';
+import { ShiftProgress } from './ShiftProgress';
 import type { Moment } from './useStanding';
 
-function ShiftRow({ record, standing, now }: Moment): ReactElement {
-  const { t } = useTranslation(['clock', 'common']);
-  const { date, hours } = standing.shift;
-  const { kind } = rosterEntry(record.calendar, date);
-  const { start, end, gap } = hours;
-  const times = gap
-    ? `${formatTimeRange(start, gap.start)} · ${formatTimeRange(gap.end, end)}`
-    : formatTimeRange(start, end);
-  return (
-    <DetailRow
-      icon={CalendarClock}
-      title={kind === 'shift' ? times : t(`common:dayStatus.${kind}`)}
-      detail={date === localDate(now) ? t('shift.today') : t('shift.of', { day: formatDay(date) })}
-    />
-  );
+const FIGURE = { flexGrow: 1, flexShrink: 1 };
+/** Looks out of use, but a tap still says why. */
+const DIMMED = { opacity: 0.6 };
+
+interface PunchButtonProps {
+  type: PunchType;
+  main?: boolean;
+  dimmed?: boolean;
 }
 
-function PunchButton({ type, main }: { type: PunchType; main?: boolean }): ReactElement {
+function PunchButton({ type, main, dimmed }: PunchButtonProps): ReactElement {
   const { t } = useTranslation('clock');
   const wide = useWide();
   const step = usePunchFlow(flow => flow.step);
@@ -49,7 +38,7 @@ function PunchButton({ type, main }: { type: PunchType; main?: boolean }): React
   }
 
   return (
-    <Stack grow>
+    <Stack grow style={dimmed && DIMMED}>
       <Button
         variant={main ? 'primary' : 'secondary'}
         compact={!wide}
@@ -70,19 +59,20 @@ export function StatusCard({
   const { t } = useTranslation(['clock', 'common']);
   const wide = useWide();
   const online = useOnline();
-  const { state, allowed, runningMin } = moment.standing;
+  const { state, allowed, runningMin, openStint, lastPunch } = moment.standing;
+  const since = openStint && lastPunch && t('state.since', { time: formatTimeAt(lastPunch.at) });
   const tone = CLOCK_STATE_TONES[state];
 
   return (
     <Card stripe={tone}>
-      <Row justify="between" align="start">
-        <Stack grow gap="none">
-          <Text color="muted">{t('state.now')}</Text>
+      <Row wrap align="start">
+        <Stack gap="none" style={FIGURE}>
+          <Text color="muted">{since ?? t('state.now')}</Text>
           <Text variant="welcome" heading={2} color={state === 'out' ? 'text' : tone}>
             {t(`common:clockState.${state}`)}
           </Text>
         </Stack>
-        <Stack grow gap="none">
+        <Stack gap="none" style={FIGURE}>
           <Text color="muted" align="end">
             {t('common:term.worked')}
           </Text>
@@ -91,13 +81,12 @@ export function StatusCard({
           </Text>
         </Stack>
       </Row>
-      <Divider />
-      <ShiftRow {...moment} />
+      <ShiftProgress {...moment} />
       {children}
       {(wide || state !== 'on_break') && (
         <Row gap="md">
           {wide && <PunchButton main type={allowed[0]} />}
-          {state !== 'on_break' && <PunchButton type="break_start" />}
+          {state !== 'on_break' && <PunchButton type="break_start" dimmed={state === 'out'} />}
         </Row>
       )}
       {state === 'out' && !online && (

@@ -1,21 +1,18 @@
-import { typesAllowed } from '@paband/core/attendance/sequence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/feedback/Banner';
 import { device } from '../../services/device/device';
 import { accountFault } from '../../services/punching/obstacle';
-import { startPunch } from '../../services/punching/punch-flow';
 import { isClockWrong } from '../../services/punching/true-time';
 import { useQueue } from '../../services/queue/device-queue';
 import { deviceClocks } from '../../services/sync/device-sender';
 import { UnsentWarning } from './UnsentWarning';
 import type { Moment } from './useStanding';
 
-export function Warnings({ record, standing }: Moment): ReactElement {
+export function Warnings({ record }: Pick<Moment, 'record'>): ReactElement {
   const { t } = useTranslation('clock');
   const saved = useQueue(queue => queue.saved);
   const fault = accountFault(record, device.platform);
-  const [instead] = typesAllowed(standing.punchedState);
   return (
     <>
       {saved && isClockWrong(saved, deviceClocks.now(), deviceClocks.takeStamp()) && (
@@ -27,13 +24,6 @@ export function Warnings({ record, standing }: Moment): ReactElement {
           tone="warning"
           title={t(`obstacle.${fault}.title`)}
           message={t(`obstacle.${fault}.message`)}
-        />
-      )}
-      {standing.restsOn && (
-        <Banner
-          tone="warning"
-          message={t(`state.restsOn.${standing.restsOn}`)}
-          action={{ label: t(`state.instead.${instead}`), onPress: () => startPunch(instead) }}
         />
       )}
     </>

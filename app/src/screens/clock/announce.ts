@@ -1,10 +1,11 @@
 import { judgePhonePlace } from '@paband/core/attendance/geofence';
 import type { PunchFlag } from '@paband/core/attendance/vocabulary';
 import { toast } from '../../components/feedback/toast';
-import { errorText, inWords } from '../../i18n/error-text';
+import { rejectionText } from '../../components/punches/words';
+import { errorText } from '../../i18n/error-text';
 import { formatTimeAt } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
-import { currentRecord, trueTimeOf } from '../../services/punching/punch-flow';
+import { currentRecord, type PunchStep, trueTimeOf } from '../../services/punching/punch-flow';
 import { countingIfApproved } from '../../services/punching/standing';
 import type { PunchOutcome } from '../../services/punching/submit-punch';
 import type { PunchDraft } from '../../services/queue/entries';
@@ -32,7 +33,7 @@ function awaitsApproval({ punch }: PunchDraft): boolean {
   return !!record && !!hasRequests && countingIfApproved(record).includes(punch.id);
 }
 
-export function announce(draft: PunchDraft, outcome: PunchOutcome): void {
+function announceOutcome(draft: PunchDraft, outcome: PunchOutcome): void {
   const title = t(`result.done.${draft.punch.type}`, { time: formatTimeAt(trueTimeOf(draft)) });
   switch (outcome.status) {
     case 'synced':
@@ -43,10 +44,7 @@ export function announce(draft: PunchDraft, outcome: PunchOutcome): void {
       return toast.danger(t('result.failedTitle'), t('result.failed'));
     case 'rejected':
       if (awaitsApproval(draft)) return toast.warning(title, t('result.awaitsApproval'));
-      return toast.danger(
-        t('result.rejectedTitle', { reason: inWords(outcome.result.reason ?? 'invalid') }),
-        t('result.rejected'),
-      );
+      return toast.danger(rejectionText(outcome.result.reason), t('result.rejected'));
     case 'expired':
       return toast.warning(t('result.notSaved'), t('result.expired'));
     case 'not_saved':
@@ -54,4 +52,9 @@ export function announce(draft: PunchDraft, outcome: PunchOutcome): void {
     case 'cancelled':
       return;
   }
+}
+
+export function announce(step: PunchStep): void {
+  if (step.name === 'done') announceOutcome(step.draft, step.outcome);
+  if (step.name === 'outdated') toast.warning(t('result.outdatedTitle'), t('result.outdated'));
 }

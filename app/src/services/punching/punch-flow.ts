@@ -8,7 +8,7 @@ import { takeFreshFix } from '../location/fresh-fix';
 import { currentOwner, useQueue } from '../queue/device-queue';
 import type { PunchDraft } from '../queue/entries';
 import { ownerOf, useSession } from '../session/session';
-import { refreshFacts } from '../sync/refresh-facts';
+import { refreshEnded, refreshFacts } from '../sync/refresh-facts';
 import { takeStamp } from '../uptime/stamp';
 import { accountFault, placeObstacle, type Obstacle } from './obstacle';
 import { ownRecord, type OwnRecord } from './own-record';
@@ -23,6 +23,8 @@ const DEAF_AFTER_PUNCH = 2 * SECOND;
 
 export type PunchStep =
   | { name: 'idle' }
+  /** Passed through when the tap turns out to have been on an outdated state. */
+  | { name: 'outdated' }
   | { name: 'locating' | 'saving'; draft: PunchDraft }
   | { name: 'stopped'; draft: PunchDraft; obstacle: Obstacle }
   | { name: 'verifying'; draft: PunchDraft; verify: Exclude<VerifyMode, 'none'> }
@@ -98,12 +100,16 @@ async function onFreshFacts<Fault>(
   record: OwnRecord,
   find: (facts: OwnRecord) => Fault | null,
 ): Promise<Fault | null> {
-  if (!find(record)) return null;
+  if (!find(currentRecord() ?? record)) return null;
   await waitAtMost(
     WAIT_FOR_ANSWER,
     refreshFacts(currentOwner()).catch(() => undefined),
   );
   return find(currentRecord() ?? record);
+}
+
+function isInSequence(record: OwnRecord, type: PunchType): boolean {
+  return canPunch(standingOf(record, trueNow(), usePunchFlow.getState().saidInAt), type);
 }
 
 async function attempt(record: OwnRecord, type: PunchType, retried: boolean): Promise<void> {
@@ -113,8 +119,17 @@ async function attempt(record: OwnRecord, type: PunchType, retried: boolean): Pr
   if (!isCurrent()) return;
   if (reason) return void enter({ name: 'stopped', draft: tap, obstacle: { reason } });
 
-  const located = await takeFreshFix();
+  // People tap as the app opens, before it has heard of their punch at the kiosk.
+  const [located] = await Promise.all([
+    takeFreshFix(),
+    waitAtMost(WAIT_FOR_ANSWER, refreshEnded()),
+  ]);
   if (!isCurrent()) return;
+  if (!isInSequence(currentRecord() ?? record, type)) {
+    enter({ name: 'outdated' });
+    return abandonPunch();
+  }
+
   const draft = { ...tap, punch: { ...tap.punch, ...located.fix } };
   const judge = (facts: OwnRecord): Obstacle | null => placeObstacle(facts, located, retried);
   // After a time-out they have waited long enough.
@@ -127,10 +142,10 @@ async function attempt(record: OwnRecord, type: PunchType, retried: boolean): Pr
 
 /** False when the sequence refuses this type. A tap during another punch is ignored. */
 export function startPunch(type: PunchType): boolean {
-  const { step, saidInAt } = usePunchFlow.getState();
+  const { step } = usePunchFlow.getState();
   const record = currentRecord();
   if (step.name !== 'idle' || !record) return true;
-  if (!canPunch(standingOf(record, trueNow(), saidInAt), type)) return false;
+  if (!isInSequence(record, type)) return false;
   void attempt(record, type, false);
   return true;
 }

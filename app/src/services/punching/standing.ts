@@ -3,6 +3,7 @@ import { clockStatus, type ClockStatus } from '@paband/core/attendance/clock';
 import { replay } from '@paband/core/attendance/replay';
 import { isTurnedDown } from '@paband/core/attendance/review';
 import { stateAfter, typesAllowed, type TimedPunch } from '@paband/core/attendance/sequence';
+import { hasLapsed, type Stint } from '@paband/core/attendance/stints';
 import type { ClockState, PunchType } from '@paband/core/attendance/vocabulary';
 import { lapseInstant, shiftClaiming } from '@paband/core/attendance/work-day';
 import { DAY, type Instant } from '@paband/core/time/dates';
@@ -14,6 +15,8 @@ export interface Standing extends ClockStatus {
   /** The state by punches alone. `state` also takes the person's word, as `restsOn` says. */
   punchedState: ClockState;
   restsOn: 'request' | 'other_device' | null;
+  /** Those that make up the running hours. */
+  stints: Stint[];
 }
 
 /** Someone whose clock-in waits for approval must still be able to clock out that evening. */
@@ -39,7 +42,7 @@ function claimedState(
   const claims: Pick<TimedPunch, 'type' | 'at'>[] = sequence.filter(({ id }) =>
     punches.some(punch => punch.id === id && punch.syncState === 'pending'),
   );
-  if (saidInAt !== null) claims.push({ type: 'in', at: saidInAt });
+  if (saidInAt !== null) claims.unshift({ type: 'in', at: saidInAt });
   const latest = claims.sort((a, b) => a.at - b.at).at(-1);
   if (status.state !== 'out' || !latest || latest.at <= (status.lastPunch?.at ?? 0)) return null;
   const lapsesAt = lapseInstant(calendar, shiftClaiming(calendar, latest.at), latest.at);
@@ -53,7 +56,10 @@ export function standingOf(record: OwnRecord, now: Instant, saidInAt: Instant | 
   const state = claimed ?? status.state;
   const ground = claimed ? 'other_device' : 'request';
   const restsOn = state === punchedState ? null : ground;
-  return { ...status, state, allowed: typesAllowed(state), punchedState, restsOn };
+  const stints = replay(record.calendar, asRequested(record)).stints.filter(
+    stint => stint.workDay === status.shift.date && !hasLapsed(stint, now),
+  );
+  return { ...status, state, allowed: typesAllowed(state), punchedState, restsOn, stints };
 }
 
 export function canPunch({ allowed, punchedState }: Standing, type: PunchType): boolean {
