@@ -14,7 +14,8 @@ const INSTANT_COLUMN = /^(at|until)$|At$/;
 const README = `This is one company's data from Paband.
 
 records/   One JSON file for each kind of record. Money is in paisa, 1 means yes and 0 no,
-           instants are in UTC, and dates and times of day are Pakistan's.
+           instants are in UTC, and dates and times of day are Pakistan's. A field that
+           holds a list, such as an employee's salaries, is JSON text itself.
 media/     Photos and recordings, if they were asked for, each named for the id of its punch or
            enrollment.
 
@@ -57,7 +58,7 @@ async function* mediaOf(
       position,
       mediaType,
     } of rows as unknown as SampleRow[]) {
-      const bytes = purpose !== 'discarded' && (await media.get(ref));
+      const bytes = (purpose === 'punch' || purpose === 'enrollment') && (await media.get(ref));
       const name = `${ownerId}-${kind}-${position + 1}.${mediaType.split('/')[1]}`;
       if (bytes) yield { path: `media/${purpose}/${name}`, chunks: [bytes] };
     }

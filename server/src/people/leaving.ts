@@ -14,7 +14,6 @@ import {
   lockedAt,
   type EmploymentDates,
 } from './employment-dates';
-import type { EmployeeRow } from './tables';
 import { startTrackingIfAble } from './tracking';
 
 async function setStanding(

@@ -5,7 +5,10 @@ import { listAuditEntries } from '@paband/core/api/audit';
 import { getMe } from '@paband/core/api/auth';
 import { deleteCompany, exportCompany } from '@paband/core/api/company';
 import { enroll } from '@paband/core/api/enrollments';
+import { addPayLine } from '@paband/core/api/pay-lines';
+import { finalizePayroll, savePayrollRules } from '@paband/core/api/payroll';
 import { syncPunches } from '@paband/core/api/sync';
+import { DEFAULT_PAYROLL_RULE } from '@paband/core/payroll/model';
 import { toIso } from '@paband/core/time/dates';
 import { mapValues } from 'es-toolkit';
 import { unzipSync } from 'fflate';
@@ -19,6 +22,8 @@ import {
   TEST_PASSWORD,
   type SampleCompany,
 } from '../../../../dev/sample-company';
+import { badgeOf, pairKiosk } from '../../../../dev/sample-kiosk';
+import { companyTables } from '../../../src/company/table-layouts';
 import { createCompanyTable } from '../../../src/database/first-release/create-table';
 import { scriptedSample } from '../../support/scripted-matcher';
 import { useTestServer } from '../../support/test-server';
@@ -61,6 +66,14 @@ async function busyCompany() {
       [`${punch.id}.photo`, photo],
     ],
   });
+  const kiosk = await pairKiosk(company);
+  const qrToken = await badgeOf(company, worker);
+  const month = '2026-11';
+  await company.admin.call(savePayrollRules, { body: DEFAULT_PAYROLL_RULE });
+  await company.admin.call(addPayLine, {
+    body: { month, employeeId: worker.id, label: 'Eid bonus', amountPaisa: 500_000 },
+  });
+  await company.admin.call(finalizePayroll, { body: { month, acknowledgeWarnings: true } });
   const loans = Array.from({ length: LOANS }, (_, serial) => ({
     month: `2026-0${serial % 3}`,
     serial,
@@ -68,7 +81,7 @@ async function busyCompany() {
   await server.services.database
     .forCompany(companyId)
     .insertMany('staffLoans' as never, loans as never);
-  return { ...company, companyId, worker, punch, photo };
+  return { ...company, companyId, worker, punch, photo, kiosk, qrToken };
 }
 
 async function exportOf({ admin }: SampleCompany, query = {}) {
@@ -92,6 +105,14 @@ async function rowsOf(companyId: string) {
 
 const filesOf = (companyId: string) => readdirSync(path.join(server.folder, 'media', companyId));
 
+it("every table is exported and deleted with its company, unless it holds no company's data", async () => {
+  const { database } = server.services;
+  const covered = new Set<string>((await companyTables(database)).map(table => table.name));
+  const tables = await database.acrossCompanies.introspection.getTables();
+  const leftOut = tables.map(table => table.name).filter(name => !covered.has(name));
+  expect(leftOut.sort()).toEqual(['attemptCounts', 'installation']);
+});
+
 describe('the export', () => {
   it('holds every row of every table, apart from sign-ins and codes', async () => {
     const company = await busyCompany();
@@ -103,6 +124,17 @@ describe('the export', () => {
     expect(new Set(files['records/staffLoans.json']?.match(/"serial":\d+/g)).size).toBe(LOANS);
     expect(JSON.parse(files['records/punches.json']!)).toMatchObject([company.punch]);
     expect(files['records/employees.json']).toContain('عاصمہ بی بی');
+    for (const table of [
+      'payrollRules',
+      'payPeriods',
+      'payLines',
+      'payslips',
+      'devices',
+      'badges',
+    ]) {
+      expect(tables[table], table).not.toHaveLength(0);
+    }
+    expect(files['records/payslips.json']).toContain('Eid bonus');
   });
 
   it('holds the photos decrypted, unless they are not wanted', async () => {
@@ -117,9 +149,15 @@ describe('the export', () => {
   it("holds no secret and nothing of another company's, and is logged", async () => {
     const [company, other] = [await busyCompany(), await busyCompany()];
     const everything = Object.values(await exportOf(company)).join();
-    const { users, sessions, codes, enrollments } = await rowsOf(company.companyId);
+    const { users, sessions, codes, enrollments, devices, badges } = await rowsOf(
+      company.companyId,
+    );
     const withheld = [
-      users![0]!.passwordHash,
+      users!.find(user => user.id === company.owner.id)!.passwordHash,
+      devices![0]!.pinHash,
+      badges![0]!.tokenHash,
+      badges![0]!.sealedToken,
+      company.qrToken,
       sessions![0]!.id,
       codes![0]!.id,
       enrollments![0]!.sealedTemplate,
@@ -167,6 +205,7 @@ describe('deleting the company', () => {
     expect(Object.values(await rowsOf(company.companyId)).flat()).toEqual([]);
     expect(filesOf(company.companyId)).toEqual([]);
     expect((await company.worker.api.send(getMe)).status).toBe(401);
+    expect((await company.kiosk.api.send(getMe)).status).toBe(401);
     expect((await trySignIn(server.api, company.owner.email)).status).toBe(401);
     expect(await rowsOf(other.companyId)).toEqual(theirs);
     expect(filesOf(other.companyId)).toHaveLength(4);
