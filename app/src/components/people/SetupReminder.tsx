@@ -21,8 +21,8 @@ export function SetupReminder({ step }: { step: keyof SetupProgress }): ReactEle
   const fraction = `${steps.filter(Boolean).length}/${steps.length}`;
   return (
     <Card quiet padding="none">
-      <Row wrap justify="between" gap="none" style={{ paddingStart: SPACE.md }}>
-        <Row>
+      <Row gap="none" style={{ paddingStart: SPACE.md }}>
+        <Row grow>
           <Icon icon={ListChecks} color="success" />
           <Text>{t('checklist.progress', { fraction })}</Text>
         </Row>

@@ -10,6 +10,7 @@ import { Select } from '../../components/inputs/Select';
 import { Page } from '../../components/layout/Page';
 import { RecordList } from '../../components/lists/RecordList';
 import type { Column } from '../../components/lists/records';
+import { Text } from '../../components/texts/Text';
 import { useApiList } from '../../hooks/useApiList';
 import { formatDateTimeAt } from '../../i18n/format';
 import { go } from '../../navigation/go';
@@ -25,7 +26,8 @@ export function AuditLogScreen(filter: { action?: string }): ReactElement {
     { title: t('audit.subject'), render: entry => entry.subjectName, flex: 3, onCard: 'subtitle' },
     {
       title: t('audit.changes'),
-      render: entry => describeChanges(entry.changes),
+      render: ({ changes }) =>
+        changes.length > 0 && <Text style={{ minWidth: 0 }}>{describeChanges(changes)}</Text>,
       flex: 6,
       onCard: 'chips',
     },

@@ -33,7 +33,7 @@ function useColumns(): Column<Employee>[] {
   const workplace = useWorkplace().data;
   return [
     { title: t('field.name'), flex: 2, render: ({ name }) => name },
-    { title: t('field.code'), flex: 1.1, onCard: 'corner', render: ({ code }) => code },
+    { title: t('field.code'), flex: 1.1, onCard: 'subtitle', render: ({ code }) => code },
     {
       title: t('field.phone'),
       flex: 1.2,

@@ -22,7 +22,7 @@ export function InviteCode({ name, code }: { name: string; code: string }): Reac
   }
 
   return (
-    <Card quiet gap="sm">
+    <Card quiet>
       <Text color="muted" align="center">
         {t('invite.code')}
       </Text>

@@ -19,6 +19,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Text } from '../../components/texts/Text';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { go } from '../../navigation/go';
+import { SPACE } from '../../themes/theme';
 import { ProgressRing } from './ProgressRing';
 import { SetupStep } from './SetupStep';
 
@@ -62,7 +63,7 @@ function Checklist({ progress }: { progress: SetupProgress }): ReactElement {
   const next = STEPS.find(({ step }) => !progress[step])?.step;
   return (
     <>
-      <Row gap="lg">
+      <Row gap="lg" style={{ paddingVertical: SPACE.sm }}>
         <ProgressRing done={done} total={STEPS.length} />
         <Stack grow gap="xs">
           <Text variant="button" weight="bold" heading={2}>
