@@ -36,6 +36,7 @@ const { url } = await startStandIn(
   { fault, only: values.only, delayMs, employee },
   Number(values.port),
 );
+const { port } = new URL(url);
 console.log(`The stand-in backend is at ${url}, and takes any login.`);
 console.log('Enter that address under Server on the sign-in screen of a debug build.');
-console.log(`On Android, first run: adb reverse tcp:${values.port} tcp:${values.port}`);
+console.log(`On Android, first run: adb reverse tcp:${port} tcp:${port}`);
