@@ -2,7 +2,6 @@ import { kindsNeeded } from '@paband/core/attendance/verification';
 import type { VerifyMode } from '@paband/core/attendance/vocabulary';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import type { Sample } from '../../services/files/types';
 import { msLeftForSamples, type PunchOutcome } from '../../services/punching/submit-punch';
 import { type SampleRequest, VerifiedPunch } from '../../services/punching/verified-punch';
 import type { PunchDraft } from '../../services/queue/entries';
