@@ -101,6 +101,15 @@ test('a rotation shows in the roster, where one day is swapped and the rest undo
   await page.goBack();
   await expect(cells('Bilal Khan', 'Day shift')).toHaveCount(6);
   await expect(cells('Asma Bibi', 'Day off')).toHaveCount(2);
+
+  await page.goto('/app/profile');
+  const menu = page.getByRole('navigation');
+  await expect(menu.getByRole('link', { name: 'Profile' })).toBeInViewport();
+  await menu.getByRole('link', { name: 'Roster' }).click();
+  await cells('Asma Bibi', 'Day shift').first().click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test("a holiday shows among a worker's shifts, from a cold start without a connection", async ({

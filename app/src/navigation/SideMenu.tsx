@@ -1,6 +1,6 @@
 import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { Icon } from '../components/icons/Icon';
@@ -14,9 +14,11 @@ import { SiteMapContext } from './contexts';
 import { groupMenu } from './menu-groups';
 import { MenuLink } from './MenuLink';
 import type { MenuScreen } from './model';
+import { useEntryInView } from './useEntryInView';
 
 const styles = StyleSheet.create({
   menu: { borderEndWidth: 1, width: SIZE.sideMenu },
+  groups: { gap: SPACE.sm, padding: SPACE.md },
   group: { paddingBottom: SPACE.xs, paddingHorizontal: SPACE.md },
   entry: {
     alignItems: 'center',
@@ -54,6 +56,7 @@ export function SideMenu({ current }: { current?: string }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { menu } = use(SiteMapContext);
+  const { scroller, content, entry } = useEntryInView(current);
   return (
     <SafeAreaView
       role="navigation"
@@ -65,19 +68,21 @@ export function SideMenu({ current }: { current?: string }): ReactElement {
         <Logo size={44} />
         <Text variant="title">{t('name')}</Text>
       </Row>
-      <ScrollView>
-        <Stack padding="md">
+      <ScrollView persistentScrollbar {...scroller}>
+        <View ref={content} style={styles.groups}>
           {groupMenu(menu).map(({ group, screens }) => (
             <Stack key={group} gap="none">
               <Text variant="caption" color="muted" style={styles.group}>
                 {t(`menu.group.${group}`)}
               </Text>
               {screens.map(screen => (
-                <Entry key={screen.name} screen={screen} current={screen.name === current} />
+                <View key={screen.name} ref={screen.name === current ? entry : null}>
+                  <Entry screen={screen} current={screen.name === current} />
+                </View>
               ))}
             </Stack>
           ))}
-        </Stack>
+        </View>
       </ScrollView>
     </SafeAreaView>
   );

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { useScreenInView } from '../../hooks/useScreenInView';
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -9,8 +10,10 @@ interface Props extends PropsWithChildren {
   placement: ViewStyle;
 }
 
-export function Scrim({ label, onClose, placement, children }: Props): ReactElement {
+export function Scrim({ label, onClose, placement, children }: Props): ReactElement | null {
   const { colors } = useTheme();
+  // A screen that was left stays mounted, and its dialog would cover the next one.
+  if (!useScreenInView()) return null;
   return (
     <Modal
       transparent

@@ -41,6 +41,7 @@ export function Text({
     fontFamily: theme.fonts[weight],
     fontSize,
     lineHeight: Math.round(fontSize * theme.leading),
+    minWidth: 0,
     textAlign: sideOf(align, theme.rtl),
   };
   const semantics = heading && ({ role: 'heading', 'aria-level': heading } as const);
