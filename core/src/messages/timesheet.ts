@@ -19,8 +19,8 @@ export const timesheetMessages = {
     ur: 'ڈیوائس کی تاریخ غلط تھی۔ اس کی جگہ درست وقت درج کریں۔',
   },
   accepted_despite: {
-    en: 'Accepted as a correction (was: {{cause}})',
-    ur: 'تصحیح کے طور پر قبول کی گئی (پہلے: {{cause}})',
+    en: 'Accepted by a manager (was: {{cause}})',
+    ur: 'مینیجر نے قبول کی (پہلے: {{cause}})',
   },
   nothing_to_confirm: {
     en: 'This day no longer needs checking.',

@@ -4,11 +4,11 @@ import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { inWords } from '../../i18n/error-text';
 import { formatDay } from '../../i18n/format';
 import { DateTimeField } from '../forms/DateTimeField';
 import { Form } from '../forms/Form';
 import { TextField } from '../forms/TextField';
-import { useField } from '../forms/useField';
 import { DateTimeBox } from '../inputs/DateTimeBox';
 import { Grid } from '../layout/Grid';
 import {
@@ -42,7 +42,7 @@ export function AmendmentForm({ aim, submitLabel, onSubmit, children }: Props): 
     });
   });
   const typed = useWatch({ control: form.control });
-  const dateField = useField(form, 'date');
+  const dateFault = form.formState.errors.date?.message;
   const end = instantsMeant(aim, typed).until;
 
   const { setValue } = form;
@@ -51,6 +51,11 @@ export function AmendmentForm({ aim, submitLabel, onSubmit, children }: Props): 
     setValue('time', time);
     setValue('until', until);
   }, [setValue, date, time, until]);
+
+  function pickDate(picked: string | null): void {
+    setValue('date', picked, { shouldDirty: true });
+    if (form.formState.isSubmitted) void form.trigger();
+  }
 
   return (
     <Form form={form} submitLabel={submitLabel}>
@@ -61,8 +66,8 @@ export function AmendmentForm({ aim, submitLabel, onSubmit, children }: Props): 
           mode="date"
           label={t('common:term.date')}
           value={dateMeant(aim, typed)}
-          onChange={dateField.onChange}
-          error={dateField.error}
+          onChange={pickDate}
+          error={dateFault && inWords(dateFault)}
         />
       </Grid>
       {takesEnd(aim) && (
@@ -75,7 +80,13 @@ export function AmendmentForm({ aim, submitLabel, onSubmit, children }: Props): 
           hint={end === null ? undefined : formatDay(localDate(end))}
         />
       )}
-      <TextField form={form} name="reason" label={t('common:form.reason')} />
+      {/* Mounted again with the field above, so that it stays the last and Return submits. */}
+      <TextField
+        key={String(takesEnd(aim))}
+        form={form}
+        name="reason"
+        label={t('common:form.reason')}
+      />
     </Form>
   );
 }

@@ -1,9 +1,9 @@
 import type { Punch } from '@paband/core/api/punches';
-import { localDate, type LocalDate } from '@paband/core/time/dates';
+import { localDate, type LocalDate, weekdayOf } from '@paband/core/time/dates';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWide } from '../../hooks/useWide';
-import { formatDate, formatDay, formatDistance, formatTimeAt } from '../../i18n/format';
+import { formatDate, formatDistance, formatTimeAt, formatWeekday } from '../../i18n/format';
 import { Avatar } from '../cards/Avatar';
 import { Stack } from '../layout/Stack';
 import { RecordList } from '../lists/RecordList';
@@ -22,17 +22,17 @@ interface Props extends Pick<
   onOpen: (punch: Punch) => void;
 }
 
-function When({ punch, date }: { punch: Punch; date?: LocalDate }): ReactElement {
-  const { t } = useTranslation('review');
-  const align = useWide() ? 'start' : 'end';
-  const madeOn = localDate(Date.parse(punch.at));
-  const otherShift =
-    punch.workDay !== date && t('punches.ofShift', { day: formatDay(punch.workDay) });
-  const note = madeOn === date ? otherShift : formatDate(madeOn);
+function distanceOf({ distanceM }: Punch): string {
+  return distanceM === null ? '' : formatDistance(distanceM);
+}
+
+function Noted({ text, note }: { text: string; note: string | false }): ReactElement {
+  const wide = useWide();
+  const align = wide ? 'start' : 'end';
   return (
     <Stack gap="none">
-      <Text weight="medium" align={align}>
-        {formatTimeAt(punch.at)}
+      <Text weight={wide ? 'regular' : 'medium'} align={align}>
+        {text}
       </Text>
       {!!note && (
         <Text variant="caption" color="muted" align={align}>
@@ -46,19 +46,23 @@ function When({ punch, date }: { punch: Punch; date?: LocalDate }): ReactElement
 export function PunchTable({ date, onOpen, ...list }: Props): ReactElement {
   const { t } = useTranslation(['review', 'common']);
   const wide = useWide();
-  const type = (punch: Punch): string => t(`common:punchType.${punch.type}`);
-  const source = (punch: Punch): string => t(`common:punchSource.${punch.source}`);
-  const distance = ({ distanceM }: Punch): string =>
-    distanceM === null ? '' : formatDistance(distanceM);
-  const inOneLine = (punch: Punch): string =>
-    [type(punch), source(punch), distance(punch)].filter(Boolean).join(' · ');
-  const particulars: Column<Punch>[] = wide
-    ? [
-        { title: t('punches.punch'), render: type },
-        { title: t('sheet.history.source'), render: source },
-        { title: t('punches.distance'), render: distance, align: 'end' },
-      ]
-    : [{ title: t('punches.punch'), render: inOneLine, onCard: 'subtitle' }];
+
+  function when({ at, workDay }: Punch): ReactElement {
+    const madeOn = localDate(Date.parse(at));
+    const otherShift =
+      workDay !== date && t('punches.ofShift', { day: formatWeekday(weekdayOf(workDay)) });
+    return (
+      <Noted text={formatTimeAt(at)} note={madeOn === date ? otherShift : formatDate(madeOn)} />
+    );
+  }
+
+  function what(punch: Punch): ReactElement | string {
+    const type = t(`common:punchType.${punch.type}`);
+    const source = t(`common:punchSource.${punch.source}`);
+    if (wide) return <Noted text={type} note={source} />;
+    return [type, source, distanceOf(punch)].filter(Boolean).join(' · ');
+  }
+
   return (
     <RecordList
       {...list}
@@ -70,19 +74,15 @@ export function PunchTable({ date, onOpen, ...list }: Props): ReactElement {
         onPress: onOpen,
       }}
       columns={[
-        { title: t('common:term.employee'), render: punch => punch.employeeName, flex: 2.2 },
-        {
-          title: t('common:term.time'),
-          render: punch => <When punch={punch} date={date} />,
-          onCard: 'corner',
-          flex: 1.1,
-        },
-        ...particulars,
+        { title: t('common:term.employee'), render: punch => punch.employeeName, flex: 2.8 },
+        { title: t('common:term.time'), render: when, onCard: 'corner', flex: 1.3 },
+        { title: t('punches.punch'), render: what, onCard: 'subtitle', flex: 1.3 },
+        { title: t('punches.distance'), render: distanceOf, onCard: 'hidden', align: 'end' },
         {
           title: t('punches.result'),
           render: punch => <PunchChips punch={punch} />,
           onCard: 'chips',
-          flex: 2.8,
+          flex: 2.7,
         },
       ]}
     />

@@ -118,7 +118,7 @@ export function BoardScreen({
         {({ counts, items }) => (
           <>
             <Counts counts={counts} chosen={chosen} />
-            <WaitingLinks />
+            {!chosen && <WaitingLinks />}
             {chosen ? (
               <BoardPeople filter={filter} group={chosen} />
             ) : (

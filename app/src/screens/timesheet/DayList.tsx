@@ -34,8 +34,8 @@ export function DayList({ days, today, decides, onOpen, onOpenPunch }: Props): R
         stripeOf={day => DAY_STATUS_TONES[day.status]}
         open={{ nameOf, onPress: onOpen }}
         columns={[
-          { title: t('common:term.date'), render: nameOf, flex: 1.3 },
-          { title: t('day.span'), render: spanText, flex: 2.4 },
+          { title: t('common:term.date'), render: nameOf, flex: 1.2 },
+          { title: t('day.span'), render: spanText, flex: 2.1 },
           {
             title: t('common:term.worked'),
             render: day => minutesText(day.workedMin),
@@ -46,7 +46,7 @@ export function DayList({ days, today, decides, onOpen, onOpenPunch }: Props): R
           {
             title: t('day.status'),
             render: day => <DayChips checks={decides} day={day} />,
-            flex: 3,
+            flex: 2.2,
           },
         ]}
       />

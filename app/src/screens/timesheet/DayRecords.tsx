@@ -43,9 +43,15 @@ interface Props {
   onOpenPunch: (punch: Punch) => void;
 }
 
-function PunchLine({ punch, onOpen }: { punch: Punch; onOpen: () => void }): ReactElement {
+function PunchLine({
+  punch,
+  day,
+  onOpenPunch,
+}: Omit<Props, 'decides'> & { punch: Punch }): ReactElement {
   const { t } = useTranslation('timesheet');
   const voided = punch.review === 'voided';
+  // A correction and the punch that it replaced carry the same reason.
+  const replaced = voided && day.punches.some(({ note }) => note === punch.reviewNote);
   const content = (
     <>
       <Icon
@@ -56,18 +62,18 @@ function PunchLine({ punch, onOpen }: { punch: Punch; onOpen: () => void }): Rea
         <Text variant="label" color={voided ? 'muted' : 'text'} style={voided && styles.voided}>
           {punchOnDay(punch, punch.workDay)}
         </Text>
-        <PunchChips punch={punch} />
+        {replaced ? <Chip label={t('punch.replaced')} /> : <PunchChips punch={punch} />}
         {!voided && !!punch.note && (
           <Text color="muted">{t('punch.corrected', { reason: punch.note })}</Text>
         )}
-        {!!punch.reviewNote && <Text color="muted">{punch.reviewNote}</Text>}
+        {!replaced && !!punch.reviewNote && <Text color="muted">{punch.reviewNote}</Text>}
       </Stack>
     </>
   );
   // The server has nothing more to show of a punch that may not have reached it.
   if (punch.syncState === 'pending') return <View style={styles.line}>{content}</View>;
   return (
-    <Touchable onPress={onOpen} style={styles.line}>
+    <Touchable onPress={() => onOpenPunch(punch)} style={styles.line}>
       {content}
       <Icon icon={ChevronRight} size={18} color="muted" directional />
     </Touchable>
@@ -116,7 +122,7 @@ export function DayRecords({ day, decides, onOpenPunch }: Props): ReactElement {
     <View>
       {day.punches.map(punch => (
         <Fragment key={punch.id}>
-          <PunchLine punch={punch} onOpen={() => onOpenPunch(punch)} />
+          <PunchLine punch={punch} day={day} onOpenPunch={onOpenPunch} />
           {canRescue(punch) && (
             <View style={styles.action}>
               <Rescue punch={punch} />

@@ -1,7 +1,6 @@
 import type { Punch } from '@paband/core/api/punches';
 import type { Timesheet, TimesheetDay } from '@paband/core/api/timesheet';
 import { addDays, type LocalDate } from '@paband/core/time/dates';
-import { useIsFocused } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
@@ -54,7 +53,6 @@ export function PeriodView({
   date,
 }: Props): ReactElement {
   const { t } = useTranslation('timesheet');
-  const focused = useIsFocused();
   const [punch, setPunch] = useState<Punch>();
   const opened = items.find(day => day.date === date);
   const isPast = range.to < today;
@@ -99,7 +97,7 @@ export function PeriodView({
         />
       )}
       {opened && (
-        <Sheet open={focused} title={formatDay(opened.date)} onClose={closeDay}>
+        <Sheet open title={formatDay(opened.date)} onClose={closeDay}>
           <DayView
             key={opened.date}
             day={opened}

@@ -10,8 +10,9 @@ import {
 import { getPunch } from '@paband/core/api/punches';
 import { expect, test } from 'vitest';
 import { hire } from '../../../../dev/sample-company';
+import { type TestPunch } from '../../../../dev/sample-punches';
 import { useTestServer } from '../../support/test-server';
-import { DOWN_THE_ROAD, punch, type TestPunch, timeAt, verdicts } from '../punches/punching';
+import { DOWN_THE_ROAD, punch, timeAt, verdicts } from '../punches/punching';
 import {
   approve,
   ask,

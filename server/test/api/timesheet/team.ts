@@ -4,8 +4,9 @@ import { getTimesheet } from '@paband/core/api/timesheet';
 import type { PunchType, VerifyMode } from '@paband/core/attendance/vocabulary';
 import type { ApiClient } from '../../../../dev/api-client';
 import { hire, sampleCompany } from '../../../../dev/sample-company';
+import { hireEnrolled, type TestPunch } from '../../../../dev/sample-punches';
 import type { TestServer } from '../../support/test-server';
-import { hireEnrolled, syncOne, type TestPunch, timeAt, TODAY } from '../punches/punching';
+import { syncOne, timeAt, TODAY } from '../punches/punching';
 
 export const TOMORROW = '2026-12-15';
 
