@@ -104,6 +104,6 @@ export class CompanyDb {
   ): Promise<EarlyResult<Row>> {
     const { companyId, database } = this;
     const open = (id: string): CompanyDb => new CompanyDb(this.#sql, id);
-    return this.#sql.executeQuery(statement.bind(database, open, { ...values, companyId }));
+    return this.#sql.executeQuery(statement.bind(database, open, companyId, values));
   }
 }

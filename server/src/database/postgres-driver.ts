@@ -17,18 +17,18 @@ class PipelinedConnection implements DatabaseConnection {
   begin({ isolationLevel, accessMode }: TransactionSettings): void {
     this.#transaction = {};
     const isolation = isolationLevel && `isolation level ${isolationLevel}`;
-    void mayGoUnheard(this.#send({ text: ['begin', isolation, accessMode].join(' ') }));
+    void mayGoUnheard(this.#send(['begin', isolation, accessMode].join(' ')));
   }
 
   async commit(): Promise<void> {
-    const { command } = await this.#send({ text: 'commit' });
+    const { command } = await this.#send('commit');
     // After a failed statement PostgreSQL rolls back, and reports no error for that.
     if (command !== 'COMMIT') throw this.#transaction?.failure;
     this.#transaction = null;
   }
 
   async rollBack(): Promise<void> {
-    await this.#send({ text: 'rollback' });
+    await this.#send('rollback');
     this.#transaction = null;
   }
 
@@ -50,7 +50,7 @@ class PipelinedConnection implements DatabaseConnection {
     throw new Error('Read a long result in pages');
   }
 
-  #send(query: QueryConfig): Promise<QueryResult> {
+  #send(query: string | QueryConfig): Promise<QueryResult> {
     // Whatever is sent in this turn leaves in one packet.
     const { stream } = this.client.connection;
     if (stream.writableCorked === 0) {

@@ -16,6 +16,8 @@ class Slot {
   constructor(readonly name: string) {}
 }
 
+const COMPANY = new Slot('company');
+
 let statements = 0;
 
 /**
@@ -32,18 +34,20 @@ export class Prepared<Db, Values extends object, Row> {
   bind(
     database: object,
     open: (companyId: string) => Db,
-    values: Values & { companyId: string },
+    companyId: string,
+    values: Values,
   ): NamedQuery<Row> {
     let compiled = this.#compiled.get(database);
     if (!compiled) {
-      const slots = mapValues(values, (_value, name) => new Slot(String(name))) as typeof values;
-      compiled = this.build(open(slots.companyId), slots).compile();
+      const slots = mapValues(values, (_value, name) => new Slot(String(name))) as Values;
+      compiled = this.build(open(COMPANY as never), slots).compile();
       this.#compiled.set(database, compiled);
     }
     const { sql, query, queryId } = compiled;
-    const parameters = compiled.parameters.map(each =>
-      each instanceof Slot ? values[each.name as keyof Values] : each,
-    );
+    const parameters = compiled.parameters.map(each => {
+      if (!(each instanceof Slot)) return each;
+      return each === COMPANY ? companyId : values[each.name as keyof Values];
+    });
     return { name: this.#name, sql, parameters, query, queryId };
   }
 }

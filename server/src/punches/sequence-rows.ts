@@ -1,7 +1,7 @@
 import { LOOK_BACK } from '@paband/core/attendance/rejudge';
 import type { Instant } from '@paband/core/time/dates';
 import { chunk, groupBy } from 'es-toolkit';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { prepare, type CompanyDb } from '../database/company-db';
 import type { Tables } from '../database/tables';
 import { SEQUENCE_COLUMNS, SEQUENCE_REASONS, type Restanding, type SequenceRow } from './standing';
@@ -20,17 +20,41 @@ export interface History {
   rows: SequenceRow[];
 }
 
-const standingsSince = prepare((db, { employeeId, from }: { employeeId: string; from: Instant }) =>
-  selectStandings(db).where('employeeId', '=', employeeId).where('at', '>=', from),
-);
+interface Span {
+  employeeId: string;
+  from: Instant;
+  changedAt: Instant;
+}
 
+const sinceLastIn = prepare((db, { employeeId, from, changedAt }: Span) => {
+  const lastIn = db
+    .selectFrom('punches')
+    .select('at')
+    .where('employeeId', '=', employeeId)
+    .where('at', '>=', from)
+    .where('at', '<', changedAt)
+    .where('type', '=', 'in')
+    .where('syncState', '=', 'synced')
+    .orderBy('at', 'desc')
+    .limit(sql.lit(1));
+  return selectStandings(db)
+    .where('employeeId', '=', employeeId)
+    .where('at', '>=', sql<Instant>`coalesce(${lastIn}, ${from})`)
+    .orderBy('at');
+});
+
+/** Nothing before the last counted `in` matters, unless another punch shares its instant. */
 export async function readHistory(
   tx: CompanyDb,
   employeeId: string,
   changedAt: Instant,
 ): Promise<History> {
-  const rows = await tx.run(standingsSince, { employeeId, from: changedAt - LOOK_BACK });
-  return { changedAt, rows };
+  const from = changedAt - LOOK_BACK;
+  const rows = await tx.run(sinceLastIn, { employeeId, from, changedAt });
+  const [first, second] = rows;
+  if (!second || second.at !== first?.at) return { changedAt, rows };
+  const all = selectStandings(tx).where('employeeId', '=', employeeId).where('at', '>=', from);
+  return { changedAt, rows: await all.execute() };
 }
 
 /** `isInSequence`, as a query. */

@@ -107,8 +107,8 @@ function likelyDay(rules: Rulebook, stints: Stint[], punch: Entry): LocalDate {
 }
 
 /**
- * Places `entries` among one employee's `stored` punches, which start `LOOK_BACK` before
- * `changedAt`, and says which of those stand differently as a result.
+ * Places `entries` among one employee's `stored` punches, which reach back far enough to judge a
+ * change at `changedAt`, and says which of those stand differently as a result.
  */
 export function judgeStandings<E extends Entry>(
   rules: Rulebook,

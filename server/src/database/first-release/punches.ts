@@ -38,9 +38,10 @@ export async function createPunchTables(schema: SchemaModule): Promise<void> {
     },
     references: { employeeId: 'employees' },
     indexes: [
-      ['employeeId', 'at'],
+      // With the last four, hours are worked out from the index alone.
+      ['employeeId', 'at', 'syncState', 'type', 'workDay', 'pinnedDay'],
       ['workDay', 'at', 'id'],
-      ['review', 'workDay'],
+      ['review', 'workDay', 'reason'],
     ],
   });
   await createCompanyTable(schema, 'pendingPunches', {

@@ -66,6 +66,13 @@ test('moves a blocked out to the day of the in that arrives after it', async () 
   });
 });
 
+test('looks further back when the last in shares its instant with an out', async () => {
+  const { phone } = await workplace(server);
+  server.clock.set('2026-12-14T18:00');
+  await sync(phone, punch('in', '09:00'), punch('out', '13:00'), punch('in', '13:00'));
+  expect(verdicts(await sync(phone, punch('out', '18:00')))).toEqual(['synced']);
+});
+
 describe('an id that is sent again', () => {
   test('field row 7: is stored once after a lost reply', async () => {
     const { phone } = await workplace(server);
