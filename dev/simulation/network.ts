@@ -29,7 +29,7 @@ const FAILURES = [
   new ApiError({ status: 401, code: 'signed_out', detail: '' }),
 ];
 
-function inputOf({ punches, files }: PunchRequest): ApiInput {
+export function inputOf({ punches, files }: PunchRequest): ApiInput {
   const body = { punches: punches() };
   const parts = files.map(([field, { bytes }]): FormField => [field, bytes]);
   return parts.length > 0 ? { form: [['batch', JSON.stringify(body)], ...parts] } : { body };
