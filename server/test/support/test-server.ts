@@ -57,7 +57,12 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
     now: () => clock.now,
     log,
     assetsDir: folder,
-    policy: { requestsPerMinute: 1e6, trustedProxies: ['127.0.0.1'], publicUrl: null },
+    policy: {
+      requestsPerMinute: 1e6,
+      messagesPerDay: { company: 1e6, server: 1e6 },
+      trustedProxies: ['127.0.0.1'],
+      publicUrl: null,
+    },
     ...overrides,
   };
   const http = await buildServer(services);
