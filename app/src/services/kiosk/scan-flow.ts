@@ -125,6 +125,12 @@ function keepInView(code: string): void {
   lingering = { code, timer: setTimeout(() => (lingering = undefined), OUT_OF_VIEW) };
 }
 
+export function stopScanning(): void {
+  clearTimeout(lingering?.timer);
+  lingering = undefined;
+  backToScanner();
+}
+
 /** Takes every reading of the camera, several a second. */
 export function readCode(code: string, fix?: Fix): void {
   const { step } = useKioskView.getState();

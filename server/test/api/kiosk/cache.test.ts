@@ -9,8 +9,9 @@ import { keyBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { hire, OFFICE_HOURS } from '../../../../dev/sample-company';
 import { badgeOf } from '../../../../dev/sample-kiosk';
+import { enrollInput } from '../../../../dev/sample-punches';
 import { useTestServer } from '../../support/test-server';
-import { enrollInput, punch, sync, timeAt } from '../punches/punching';
+import { punch, sync, timeAt } from '../punches/punching';
 import { cacheOf, gate } from './gate';
 
 const server = useTestServer();

@@ -9,6 +9,7 @@ import {
   backToScanner,
   finishScan,
   readCode,
+  stopScanning,
   useKioskView,
 } from '../../../services/kiosk/scan-flow';
 import { AdminMenu } from './AdminMenu';
@@ -26,7 +27,7 @@ export function Gate({ cache }: { cache: BadgeCache }): ReactElement {
   const view = useKioskView();
   const { fix } = useLocation();
   const [menuOpen, setMenuOpen] = useState(false);
-  useEffect(() => backToScanner, []);
+  useEffect(() => stopScanning, []);
 
   if (view.step === 'verifying') {
     const { scan, verify } = view;
