@@ -7,7 +7,7 @@ import { field, press } from './controls';
 
 export const TABLET = { width: 1024, height: 640 };
 const SCANNER = 'Show your badge';
-const EMPTY_GATE = Buffer.from('<svg width="4" height="3"/>');
+export const EMPTY_GATE = Buffer.from('<svg width="4" height="3"/>');
 
 export const qrPicture = (text: string) => qrcode.toBuffer(text, { margin: 12, scale: 10 });
 

@@ -4,7 +4,7 @@ import { drawFrame } from '../camera/draw-frame';
 import { WebcamVideo } from '../camera/WebcamVideo';
 import type { CodeCameraProps, GreyFrame } from './types';
 
-const SCAN_EVERY_MS = 120;
+const SCAN_EVERY_MS = 70;
 
 function greyFrame(video: HTMLVideoElement, canvas: HTMLCanvasElement): GreyFrame {
   const context = drawFrame(video, canvas);

@@ -2,7 +2,7 @@ import type { PunchType } from '@paband/core/attendance/vocabulary';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Button } from '../../../components/buttons/Button';
 import { Touchable } from '../../../components/buttons/Touchable';
@@ -53,7 +53,7 @@ function Choice({ type, leading }: { type: PunchType; leading: boolean }): React
 }
 
 function TimeLeft({ greeting }: { greeting: Greeting }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, rtl } = useTheme();
   const [spent] = useState(() => new Animated.Value(0));
   useEffect(() => {
     spent.setValue(0);
@@ -62,17 +62,17 @@ function TimeLeft({ greeting }: { greeting: Greeting }): ReactElement {
       toValue: 1,
       duration,
       easing: Easing.linear,
-      useNativeDriver: false,
+      useNativeDriver: Platform.OS !== 'web',
     });
     filling.start();
     return () => filling.stop();
   }, [spent, greeting]);
 
-  const width = spent.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
+  const fill = { transform: [{ scaleX: spent }], transformOrigin: rtl ? 'right' : 'left' };
   const backgroundColor = greeting.question ? colors.warning : colors.accent;
   return (
     <View style={[styles.bar, { backgroundColor: colors.divider }]}>
-      <Animated.View style={[styles.bar, { backgroundColor, width }]} />
+      <Animated.View style={[styles.bar, { backgroundColor }, fill]} />
     </View>
   );
 }
