@@ -141,6 +141,16 @@ test('a slip mended before anyone has the schedule leaves no trace', async () =>
   );
 });
 
+test("a season's hours are entered as two edits, its end first", async () => {
+  const company = await sampleCompany(server.api);
+  const worker = await hire(company);
+  await edit(company, { from: '2026-12-18' });
+  await edit(company, { start: '08:00', from: '2026-12-16' });
+  expect(await weekOf(company, worker, '2026-12-14')).toBe(
+    '09:00 09:00 08:00 08:00 09:00 09:00 off',
+  );
+});
+
 test('renaming adds no version', async () => {
   const company = await sampleCompany(server.api);
   expect((await edit(company, { name: 'Office' })).body).toMatchObject({
