@@ -21,6 +21,7 @@ export interface Services {
   assetsDir: string;
   policy: {
     requestsPerMinute: number;
+    messagesPerDay: { company: number; server: number };
     /** Addresses or ranges whose X-Forwarded-For is believed. */
     trustedProxies: string[];
     /** Where people reach this server, for the links in invites. */

@@ -13,10 +13,17 @@ import { stopSignal } from './stop-signal';
 // Inside the 30 s that Kubernetes allows before it kills.
 const WAIT_FOR_REQUESTS = 25 * SECOND;
 const WAIT_FOR_THE_REST = 2 * SECOND;
+// With Node's 511, the system resets most of a burst of connections before any can be answered.
+const BACKLOG = 4096;
 
 async function listen(server: FastifyInstance, { HOST, PORT }: Settings): Promise<string> {
   try {
-    return await server.listen({ host: HOST, port: PORT, listenTextResolver: () => 'Listening' });
+    return await server.listen({
+      host: HOST,
+      port: PORT,
+      backlog: BACKLOG,
+      listenTextResolver: () => 'Listening',
+    });
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
     throw new OperatorError(

@@ -1,5 +1,6 @@
 import { Migrator, type Kysely, type Migration } from 'kysely';
 import { createAccountTables } from './first-release/accounts';
+import { makeAuditAppendOnly } from './first-release/append-only';
 import { createCompanyTables } from './first-release/company';
 import { createInstallationTable } from './first-release/installation';
 import { createKioskTables } from './first-release/kiosk';
@@ -14,7 +15,8 @@ import type { Tables } from './tables';
 /** Run in name order. A released migration never changes: add another. */
 const migrations: Record<string, Migration> = {
   '001-first-release': {
-    async up({ schema }: Kysely<unknown>) {
+    async up(db: Kysely<unknown>) {
+      const { schema } = db;
       await createInstallationTable(schema);
       await createCompanyTables(schema);
       await createPeopleTables(schema);
@@ -25,6 +27,7 @@ const migrations: Record<string, Migration> = {
       await createVerificationTables(schema);
       await createTimesheetTables(schema);
       await createPayrollTables(schema);
+      await makeAuditAppendOnly(db);
     },
   },
 };

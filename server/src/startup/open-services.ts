@@ -33,6 +33,10 @@ export async function openServices(settings: Settings, assetsDir: string): Promi
     assetsDir,
     policy: {
       requestsPerMinute: settings.RATE_LIMIT_PER_MIN,
+      messagesPerDay: {
+        company: settings.COMPANY_MESSAGES_PER_DAY,
+        server: settings.SERVER_MESSAGES_PER_DAY,
+      },
       trustedProxies: settings.TRUSTED_PROXIES,
       publicUrl: PUBLIC_URL ? new URL(PUBLIC_URL).origin : null,
     },

@@ -31,6 +31,8 @@ const SETTINGS = {
   )(OPTIONAL),
   SMS_URL: address(/^https?:\/\/[^/@]+(\/|$)/, 'https://sms.example.com/send')(OPTIONAL),
   SMS_TOKEN: matching(/^[!-~]+$/, 'the token alone, without spaces')(OPTIONAL),
+  COMPANY_MESSAGES_PER_DAY: wholeNumber(1, 1e9)({ default: 200 }),
+  SERVER_MESSAGES_PER_DAY: wholeNumber(1, 1e9)({ default: 2000 }),
   RATE_LIMIT_PER_MIN: wholeNumber(1, 1e12)({ default: 1200 }),
   MATCHER_WORKERS: wholeNumber(1, 256)({ default: clamp(availableParallelism() - 1, 1, 4) }),
   VOICE_PASS_COSINE: numberBetween(0, 0.6)(OPTIONAL),
