@@ -7,7 +7,6 @@ import { formatDate, formatDistance, formatTimeAt, formatWeekday } from '../../i
 import { Avatar } from '../cards/Avatar';
 import { Stack } from '../layout/Stack';
 import { RecordList } from '../lists/RecordList';
-import type { Column } from '../lists/records';
 import { Text } from '../texts/Text';
 import { punchTone } from './punch-tone';
 import { PunchChips } from './PunchChips';
