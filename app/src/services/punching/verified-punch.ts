@@ -33,6 +33,7 @@ export class VerifiedPunch {
   private mismatch: SyncResult | undefined;
   private saving: Promise<unknown> = Promise.resolve();
   private sending: Promise<SyncResult | undefined> = Promise.resolve(undefined);
+  private awaitsAnswer = false;
 
   constructor(draft: PunchDraft, kinds: readonly BiometricKind[]) {
     this.draft = draft;
@@ -63,8 +64,11 @@ export class VerifiedPunch {
   /** A punch that reached the queue stays there with its latest samples, and goes like any other. */
   async leave(why: 'cancelled' | 'expired'): Promise<PunchOutcome> {
     await this.saving;
-    if (this.standing) void this.handOver();
-    return this.standing ?? { status: why };
+    if (!this.standing) return { status: why };
+    const handedOver = this.handOver();
+    // People close the app as soon as they see the toast.
+    if (!this.awaitsAnswer) await handedOver;
+    return this.standing;
   }
 
   private nextSample(hint: SampleHint | undefined): SampleRequest | undefined {
@@ -79,7 +83,10 @@ export class VerifiedPunch {
       const entry = await deviceQueue(this.owner).savePunch(this.draft, this.samples);
       this.standing = { status: 'queued' };
       if (onlineManager.isOnline()) {
-        this.sending = sendFromCamera(deviceSender(this.owner), entry).catch(() => undefined);
+        this.awaitsAnswer = true;
+        this.sending = sendFromCamera(deviceSender(this.owner), entry)
+          .catch(() => undefined)
+          .finally(() => (this.awaitsAnswer = false));
       }
       await showQueue(this.owner);
     } catch (error) {
@@ -93,6 +100,6 @@ export class VerifiedPunch {
     await deviceQueue(this.owner)
       .amend(this.draft.punch.id, { atCamera: false })
       .catch(() => undefined);
-    await syncNow();
+    void syncNow();
   }
 }
