@@ -1,6 +1,8 @@
 import type { PunchType } from '@paband/core/attendance/vocabulary';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { Button } from '../../components/buttons/Button';
 import { Card } from '../../components/cards/Card';
 import { toast } from '../../components/feedback/toast';
@@ -16,6 +18,7 @@ import { PUNCH_ICONS } from './punch-icons';
 import { ShiftProgress } from './ShiftProgress';
 import type { Moment } from './useStanding';
 
+const SMALL_PHONE = 360;
 const FIGURE = { flexGrow: 1, flexShrink: 1 };
 /** Looks out of use, but a tap still says why. */
 const DIMMED = { opacity: 0.6 };
@@ -59,6 +62,9 @@ export function StatusCard({
   const { t } = useTranslation(['clock', 'common']);
   const wide = useWide();
   const online = useOnline();
+  const { width } = useWindowDimensions();
+  // Urdu spells out its hours and minutes.
+  const cramped = useTheme().rtl && width < SMALL_PHONE;
   const { state, allowed, runningMin, openStint, lastPunch } = moment.standing;
   const since = openStint && lastPunch && t('state.since', { time: formatTimeAt(lastPunch.at) });
   const tone = CLOCK_STATE_TONES[state];
@@ -76,7 +82,7 @@ export function StatusCard({
           <Text color="muted" align="end">
             {t('common:term.worked')}
           </Text>
-          <Text variant="welcome" align="end">
+          <Text variant={cramped ? 'button' : 'welcome'} weight="bold" align="end">
             {formatDuration(runningMin)}
           </Text>
         </Stack>

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { unanswered } from '../api/api-error';
 import { ownerOf, useSession } from '../session/session';
@@ -54,7 +55,9 @@ export function showQueue(owner: string): Promise<void> {
       // In this order: an entry is forgotten only after facts that hold it have been saved.
       const contents = await deviceQueue(owner).read();
       const saved = await readFacts(store, owner);
-      if (isSignedIn(owner)) useQueue.setState({ ...contents, saved, loaded: true, error: null });
+      const view = { ...contents, saved, loaded: true, error: null };
+      // What has not changed keeps its identity, so that no screen is drawn again for it.
+      if (isSignedIn(owner)) useQueue.setState(shown => replaceEqualDeep(shown, view));
     } catch (error) {
       if (isSignedIn(owner)) useQueue.setState({ loaded: true, error });
     }
