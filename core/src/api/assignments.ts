@@ -1,5 +1,5 @@
-import { array, object, type InferType } from 'yup';
-import { date, flag, says, uuid, uuids, whole } from '../input/fields';
+import { object, type InferType } from 'yup';
+import { date, flag, says, upTo, uuid, uuids, whole } from '../input/fields';
 import { MAX_ROTATION_STEPS } from '../schedules/rotations';
 import { ADMINS, endpoint, PEOPLE } from './endpoint';
 import { bool, byId, int, listOf, pageOf, paging, rangeEnd, str } from './shapes';
@@ -17,9 +17,8 @@ export const assignmentInput = object({
     if (given === 1) return true;
     return createError({ message: says(given > 1 ? 'schedule_or_rotation' : 'not_a_choice') });
   }),
-  rotation: array(rotationStep)
+  rotation: upTo(MAX_ROTATION_STEPS, rotationStep)
     .min(2, says('rotation_too_short'))
-    .max(MAX_ROTATION_STEPS)
     .nullable()
     .test('works', says('rotation_all_off'), steps => {
       return !steps || steps.some(step => step?.scheduleId);

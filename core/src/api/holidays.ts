@@ -1,7 +1,7 @@
 import { object, type InferType } from 'yup';
 import { date, text, whole } from '../input/fields';
 import { ADMINS, endpoint, PEOPLE } from './endpoint';
-import { byId, pageOf, paging, str } from './shapes';
+import { byId, pageOf, paging, rangeEnd, str } from './shapes';
 
 export const holidayInput = object({
   date: date.required(),
@@ -18,7 +18,7 @@ export const listHolidays = endpoint({
   path: '/holidays',
   summary: "The company's holidays by date",
   allow: PEOPLE,
-  query: object({ ...paging, from: date, to: date }),
+  query: object({ ...paging, from: date, to: rangeEnd }),
   response: pageOf(holidayShape),
 });
 

@@ -2,7 +2,7 @@ import { object, type InferType } from 'yup';
 import { REQUEST_STATUSES } from '../attendance/vocabulary';
 import { date, flag, oneOf, text, uuid } from '../input/fields';
 import { endpoint, PEOPLE, SUPERVISORS } from './endpoint';
-import { bool, byId, choice, dateRange, pageOf, paging, reviewNote, str } from './shapes';
+import { bool, byId, choice, dateRange, pageOf, paging, rangeEnd, reviewNote, str } from './shapes';
 
 const LEAVE_STATUSES = [...REQUEST_STATUSES, 'withdrawn', 'cancelled'] as const;
 export type LeaveStatus = (typeof LEAVE_STATUSES)[number];
@@ -41,7 +41,7 @@ export const listLeaves = endpoint({
     employeeId: uuid,
     status: oneOf(LEAVE_STATUSES),
     from: date,
-    to: date,
+    to: rangeEnd,
     /** Only leave that the caller may decide on. */
     decidable: flag,
   }),

@@ -1,5 +1,5 @@
-import { array, object, type InferType, type TestContext, type ValidationError } from 'yup';
-import { date, flag, says, text, time, whole } from '../input/fields';
+import { object, type InferType, type TestContext, type ValidationError } from 'yup';
+import { date, flag, says, text, time, upTo, whole } from '../input/fields';
 import { breakFitsShift, gapFitsShift } from '../schedules/hours';
 import { ADMINS, endpoint, SUPERVISORS } from './endpoint';
 import { bool, byId, int, listOf, pageOf, paging, str } from './shapes';
@@ -30,9 +30,9 @@ export const hoursInput = hoursFields.test('fit', (hours, context) => {
 export const scheduleInput = hoursInput
   .shape({
     name: text(120).required(),
-    weekdays: array(weekday).min(1).max(7).required(),
+    weekdays: upTo(7, weekday).min(1).required(),
     graceMin: whole(0, 60, 'grace_range').required(),
-    overrides: array(hoursInput.shape({ weekday })).max(7).nullable(),
+    overrides: upTo(7, hoursInput.shape({ weekday })).nullable(),
   })
   .test('overrides', (plan, context) => {
     if (!Array.isArray(plan?.overrides) || !Array.isArray(plan.weekdays)) return true;

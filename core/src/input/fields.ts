@@ -1,5 +1,5 @@
 import { array, boolean, number, setLocale, string } from 'yup';
-import type { NumberSchema, StringSchema } from 'yup';
+import type { AnyObject, ArraySchema, ISchema, NumberSchema, StringSchema } from 'yup';
 import type { MessageCode } from '../messages/catalog';
 import { dateOfDayNumber, dayNumber } from '../time/dates';
 import { parseNumber, plainDigits } from './digits';
@@ -35,9 +35,9 @@ function whenGiven(isValid: (value: string) => boolean): (value: unknown) => boo
   return value => typeof value !== 'string' || isValid(value);
 }
 
-/** One line of a user's own words. */
+/** One line of a user's own words. Half of an emoji, which nothing can store, is dropped. */
 export function text(maxLength: number): StringSchema {
-  return tidied(typed => typed.replace(/[\p{Cc}\s]+/gu, ' ')).max(maxLength);
+  return tidied(typed => typed.replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ')).max(maxLength);
 }
 
 export function decimal(min: number, max: number, code: MessageCode): NumberSchema {
@@ -57,6 +57,13 @@ export function whole(min: number, max: number, code: MessageCode): NumberSchema
 
 export function oneOf<T extends string>(values: readonly T[]): StringSchema<T | undefined> {
   return string<T>().oneOf(values);
+}
+
+/** yup checks every item of a list that is far too long, so it is given only one too many. */
+export function upTo<T>(max: number, item: ISchema<T>): ArraySchema<T[] | undefined, AnyObject> {
+  return array(item)
+    .transform((value: unknown) => (Array.isArray(value) ? value.slice(0, max + 1) : value))
+    .max(max);
 }
 
 export function isRealDate(value: string): boolean {
@@ -83,7 +90,7 @@ export const uuid = tidied(typed => typed.toLowerCase()).matches(
   says('not_a_choice'),
 );
 
-export const uuids = array(uuid.required()).min(1).max(20_000).required();
+export const uuids = upTo(20_000, uuid.required()).min(1).required();
 
 export const date = tidied(plainDigits).test('date', says('date_format'), whenGiven(isRealDate));
 

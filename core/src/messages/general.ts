@@ -40,6 +40,14 @@ export const generalMessages = {
   invalid_input: { en: 'Some fields need correcting.', ur: 'کچھ خانے درست کرنے ہیں۔' },
   unreadable_request: { en: 'The request could not be read.', ur: 'درخواست پڑھی نہیں جا سکی۔' },
   too_large: { en: 'That is too large to send.', ur: 'یہ بھیجنے کے لیے بہت بڑا ہے۔' },
+  too_many_megabytes: {
+    en: 'Send at most {{megabytes}} MB at once.',
+    ur: 'ایک وقت میں زیادہ سے زیادہ {{megabytes}} ایم بی بھیجیں۔',
+  },
+  too_many_punches: {
+    en: 'Send at most 200 punches at once.',
+    ur: 'ایک وقت میں زیادہ سے زیادہ 200 حاضریاں بھیجیں۔',
+  },
   signed_out: { en: 'Please sign in again.', ur: 'براہِ کرم دوبارہ سائن اِن کریں۔' },
   forbidden: { en: 'You are not allowed to do this.', ur: 'آپ کو اس کی اجازت نہیں۔' },
   own_record: {
