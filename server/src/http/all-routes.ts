@@ -1,3 +1,4 @@
+import { checkingFilters } from '../access/filters';
 import { auditRoutes } from '../audit/routes';
 import { authRoutes } from '../auth/routes';
 import { companyRoutes } from '../company/routes';
@@ -23,4 +24,4 @@ export const allRoutes: Route[] = [
   ...timesheetRoutes,
   ...kioskRoutes,
   ...payrollRoutes,
-];
+].map(checkingFilters);
