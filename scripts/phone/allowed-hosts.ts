@@ -54,6 +54,11 @@ export const allowedHosts: Allowance[] = [
     sources: ['a JSON file'],
     reason: "Citations in css-tree's grammar tables, which the QR drawing library brings along",
   },
+  {
+    names: ['payslip.net'],
+    sources: ['app/src/screens/payroll/*'],
+    reason: 'No host, but the key of the words "Net pay"',
+  },
   { names: ['www.w3.org'], reason: 'The name of the SVG namespace' },
   { names: ['localhost'], sources: ['axios'], reason: 'Its origin where there is no web page' },
   { names: ['example.com', 'paband.example.com'], reason: 'Reserved for examples, as in hints' },
