@@ -1,5 +1,5 @@
 import { workDayOf } from '@paband/core/attendance/clock';
-import { LOOK_BACK, rejudge } from '@paband/core/attendance/rejudge';
+import { rejudge } from '@paband/core/attendance/rejudge';
 import { replay, type Verdict } from '@paband/core/attendance/replay';
 import { needsReview } from '@paband/core/attendance/review';
 import type { Stint } from '@paband/core/attendance/stints';

@@ -9,12 +9,7 @@ import type { PunchType, VerifyMode } from '@paband/core/attendance/vocabulary';
 import { regularPeriod } from '@paband/core/payroll/periods';
 import type { ApiClient } from '../../../../dev/api-client';
 import { sampleCompany, SHOP } from '../../../../dev/sample-company';
-import {
-  enrollInput,
-  hireEnrolled,
-  syncInput,
-  type TestPunch,
-} from '../../../../dev/sample-punches';
+import { hireEnrolled, syncInput, type TestPunch } from '../../../../dev/sample-punches';
 import { lockCompany } from '../../../src/company/locks';
 import { pkTime, type TestServer } from '../../support/test-server';
 
@@ -54,8 +49,6 @@ export async function dayOf({ api }: { api: ApiClient }) {
   const timed = counted.map(each => ({ ...each, at: Date.parse(each.at) }));
   return summarizeDay(calendar, timed, TODAY, Date.parse(serverTime));
 }
-
-export { enrollInput, hireEnrolled, syncInput, type TestPunch };
 
 /** A new company with one employee, who is ready to punch. */
 export async function workplace(server: TestServer, verify: VerifyMode = 'none', fields?: object) {
