@@ -45,5 +45,10 @@ export default defineConfig(({ mode }) => ({
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
-  build: { emptyOutDir: true, chunkSizeWarningLimit: 1500, rolldownOptions: { moduleTypes } },
+  build: {
+    emptyOutDir: true,
+    license: { fileName: 'licenses.txt' },
+    chunkSizeWarningLimit: 1500,
+    rolldownOptions: { moduleTypes },
+  },
 }));

@@ -2,13 +2,14 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import manifest from '../../package.json';
+import { writeLicenses } from './licenses';
 
 // Bundled CommonJS libraries still call require() for Node's own modules.
 const REQUIRE_BANNER =
   "import { createRequire as createBundleRequire } from 'node:module';" +
   'const require = createBundleRequire(import.meta.url);';
 
-const FOR_NODE: BuildOptions = {
+const FOR_NODE = {
   bundle: true,
   platform: 'node',
   target: 'node20',
@@ -16,11 +17,17 @@ const FOR_NODE: BuildOptions = {
   external: [...Object.keys(manifest.dependencies), 'pg-native'],
   banner: { js: REQUIRE_BANNER },
   logLevel: 'warning',
-};
+  metafile: true,
+} satisfies BuildOptions;
 
 /** Bundles an entry point with all it imports, apart from the package's own dependencies. */
 export async function bundleForNode(files: { entry: string; outFile: string }): Promise<void> {
-  await build({ ...FOR_NODE, entryPoints: [files.entry], outfile: files.outFile });
+  const { metafile } = await build({
+    ...FOR_NODE,
+    entryPoints: [files.entry],
+    outfile: files.outFile,
+  });
+  writeLicenses(files.outFile, metafile);
 }
 
 /**
@@ -29,7 +36,7 @@ export async function bundleForNode(files: { entry: string; outFile: string }): 
  */
 export async function bundleCommand(outDir: string): Promise<void> {
   await rm(path.join(outDir, 'chunks'), { recursive: true, force: true });
-  await build({
+  const { metafile } = await build({
     ...FOR_NODE,
     entryPoints: { cli: path.resolve(import.meta.dirname, '../../server/src/cli/main.ts') },
     outdir: outDir,
@@ -40,4 +47,5 @@ export async function bundleCommand(outDir: string): Promise<void> {
     minifySyntax: true,
     lineLimit: 200,
   });
+  writeLicenses(path.join(outDir, 'cli.js'), metafile);
 }
