@@ -1,8 +1,8 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { HOUR, MINUTE, SECOND, type Instant } from '@paband/core/time/dates';
-import { sql } from 'kysely';
 import { Problem } from '../http/problem';
 import type { Arrival } from '../http/route';
+import { countUp } from './counters';
 import { keyedHash } from './keyed-hash';
 
 interface Limit {
@@ -51,20 +51,9 @@ function tooMany(resetsAt: Instant, now: Instant): Problem {
 /** Counts one attempt, and refuses it if that is one too many. */
 export async function countAttempt(arrival: Arrival, attempt: Attempt): Promise<void> {
   const { services, now } = arrival;
-  const lapsed = sql`"attemptCounts"."resetsAt" <= ${now}`;
+  const { window } = LIMITS[attempt.kind];
   for (const { id, max } of countersOf(arrival, attempt)) {
-    const { count, resetsAt } = await services.database.acrossCompanies
-      .insertInto('attemptCounts')
-      .values({ id, count: 1, resetsAt: now + LIMITS[attempt.kind].window })
-      .onConflict(conflict =>
-        conflict.column('id').doUpdateSet({
-          count: sql`case when ${lapsed} then 1 else "attemptCounts"."count" + 1 end`,
-          resetsAt: sql`case when ${lapsed}
-            then excluded."resetsAt" else "attemptCounts"."resetsAt" end`,
-        }),
-      )
-      .returning(['count', 'resetsAt'])
-      .executeTakeFirstOrThrow();
+    const { count, resetsAt } = await countUp(services.database, id, window, now);
     if (count > max) throw tooMany(resetsAt, now);
   }
 }

@@ -1,7 +1,10 @@
 import type { Translation } from '@paband/core/messages/translation';
+import { DAY } from '@paband/core/time/dates';
 
 interface LetterFacts {
   isReset: boolean;
+  /** In milliseconds. An invite may have waited days for its turn. */
+  timeLeft: number;
   companyName: string;
   code: string;
   publicUrl: string | null;
@@ -14,12 +17,14 @@ interface Wording {
   page: string;
 }
 
-function inviteWording({ companyName, code }: LetterFacts): Wording {
+function inviteWording({ companyName, code, timeLeft }: LetterFacts): Wording {
+  const days = Math.max(1, Math.round(timeLeft / DAY));
+  const term = days === 1 ? '1 day' : `${days} days`;
   return {
     subject: `${companyName} invites you to Paband | پابند میں دعوت`,
     gist: {
-      en: `${companyName} invites you to Paband. Your code, good for 7 days: ${code}`,
-      ur: `پابند کا دعوتی کوڈ، 7 دن کے لیے: ${code}`,
+      en: `${companyName} invites you to Paband. Your code, good for ${term}: ${code}`,
+      ur: `پابند کا دعوتی کوڈ، ${days} دن کے لیے: ${code}`,
     },
     advice: {
       en: 'Open Paband, choose "I have an invite code", enter the code and choose a password.',

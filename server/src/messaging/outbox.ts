@@ -1,11 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { HOUR, MINUTE } from '@paband/core/time/dates';
+import { HOUR, MINUTE, type Instant } from '@paband/core/time/dates';
 import PQueue from 'p-queue';
 import type { IssuedCode, Issuing } from '../auth/codes';
-import type { Channel, OutboxRow } from '../auth/tables';
+import type { Channel, CodePurpose, OutboxRow } from '../auth/tables';
 import type { CompanyDb } from '../database/company-db';
 import { seal, unseal } from '../secrets/seal';
 import type { Services } from '../services';
+import { spendAllowance } from './allowance';
 import { letterFor } from './letters';
 
 const FIRST_RETRY = 2 * MINUTE;
@@ -66,6 +67,22 @@ async function claimNext(
   }
 }
 
+/** Moves the company's other untried messages of that kind too, as an import may queue thousands. */
+async function postpone(
+  db: CompanyDb,
+  { codeId, channel }: OutboxRow,
+  purpose: CodePurpose,
+  dueAt: Instant,
+): Promise<void> {
+  await db
+    .update('outbox')
+    .set({ tries: 0, dueAt })
+    .where('channel', '=', channel)
+    .where(eb => eb('codeId', '=', codeId).or(eb('tries', '=', 0).and('dueAt', '<', dueAt)))
+    .where('codeId', 'in', db.selectFrom('codes').select('id').where('purpose', '=', purpose))
+    .execute();
+}
+
 async function deliver(services: Services, message: OutboxRow): Promise<void> {
   const { companyId, codeId, channel, sealedCode } = message;
   const db = services.database.forCompany(companyId);
@@ -75,7 +92,8 @@ async function deliver(services: Services, message: OutboxRow): Promise<void> {
     .innerJoin('users', join =>
       join.onRef('users.companyId', '=', 'codes.companyId').onRef('users.id', '=', 'codes.userId'),
     )
-    .select(['codes.purpose', 'companies.name as companyName', 'users.email', 'users.phone'])
+    .select(['codes.purpose', 'codes.expiresAt', 'companies.name as companyName'])
+    .select(['users.email', 'users.phone'])
     .where('codes.id', '=', codeId)
     .where('codes.expiresAt', '>', services.now())
     .where('users.disabledAt', 'is', null)
@@ -83,8 +101,13 @@ async function deliver(services: Services, message: OutboxRow): Promise<void> {
 
   const to = reader?.[channel];
   if (reader && to) {
+    const { purpose } = reader;
+    const waitUntil = message.tries === 0 && (await spendAllowance(services, message, purpose));
+    if (waitUntil) return postpone(db, message, purpose, waitUntil);
+
     const { subject, text, sms } = letterFor({
-      isReset: reader.purpose === 'reset',
+      isReset: purpose === 'reset',
+      timeLeft: reader.expiresAt - services.now(),
       companyName: reader.companyName,
       code: unseal(services.keys.storage, codeId, Buffer.from(sealedCode, 'base64')).toString(),
       publicUrl: services.policy.publicUrl,

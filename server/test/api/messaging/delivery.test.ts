@@ -1,7 +1,7 @@
-import { confirmReset, getMe, requestReset } from '@paband/core/api/auth';
+import { acceptInvite, confirmReset, getMe, requestReset } from '@paband/core/api/auth';
 import { updateCompany } from '@paband/core/api/company';
 import { inviteEmployee } from '@paband/core/api/employees';
-import { HOUR, MINUTE } from '@paband/core/time/dates';
+import { DAY, HOUR, MINUTE } from '@paband/core/time/dates';
 import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { sampleCompany } from '../../../../dev/sample-company';
 import { httpSmsSender } from '../../../src/messaging/http-sms-sender';
@@ -120,5 +120,74 @@ describe('a reset', () => {
     expect((await ask('0345 000')).body).toMatchObject({
       errors: { email: 'Enter an e-mail address or a mobile number.' },
     });
+  });
+});
+
+describe("the day's allowance", () => {
+  const waiting = (count: number) =>
+    eventually(async () => {
+      const tomorrow = { dueAt: server.clock.now + DAY };
+      expect(await outbox()).toMatchObject(Array(count).fill(tomorrow));
+    });
+
+  async function nextDay() {
+    server.clock.advance(DAY);
+    await sendOutbox(server.services);
+  }
+
+  beforeEach(async () => {
+    const { policy, database } = server.services;
+    const { messagesPerDay } = policy;
+    await database.acrossCompanies.deleteFrom('attemptCounts').execute();
+    policy.messagesPerDay = { company: 2, server: 3 };
+    return () => void Object.assign(policy, { messagesPerDay });
+  });
+
+  it("holds a company's further invites for later days, and their codes work at once", async () => {
+    const company = await sampleCompany(server.api);
+    const invited = [];
+    for (let i = 0; i < 6; i++) invited.push(await invite(company, { email: `${i}@example.com` }));
+    await waiting(8);
+    expect([office.mails.length, office.texts.length]).toEqual([2, 2]);
+
+    const unsent = invited.find(each => !JSON.stringify(office).includes(each.inviteCode!));
+    await server.api.call(acceptInvite, {
+      body: { code: unsent?.inviteCode, password: NEW_PASSWORD },
+    });
+    await nextDay();
+    await nextDay();
+    expect(await outbox()).toEqual([]);
+    expect(new Set(office.mails.map(mail => mail.to[0])).size).toBe(5);
+    expect(office.texts.map(({ text }) => /(\d) days/.exec(text)?.[1]).join()).toBe('7,7,6,6,5');
+  });
+
+  it('is shared by many new companies, and invites leave room for a reset code', async () => {
+    const invited = [];
+    for (let i = 0; i < 4; i++) invited.push(await invite(await sampleCompany(server.api)));
+    await waiting(1);
+    expect(office.texts).toHaveLength(3);
+
+    const reached = invited.find(each => office.texts[0]?.text.includes(each.inviteCode!));
+    await server.api.call(acceptInvite, {
+      body: { code: reached?.inviteCode, password: NEW_PASSWORD },
+    });
+    await server.api.call(requestReset, { body: { email: reached?.phone } });
+    await eventually(() => expect(office.texts[3]?.text).toContain('reset code'));
+    await waiting(1);
+    await nextDay();
+    expect(office.texts).toHaveLength(5);
+  });
+
+  it('is not used up by retries', async () => {
+    office.smsStatus = 503;
+    const failures = vi.spyOn(server.services.log, 'warn').mockClear();
+    await invite(await sampleCompany(server.api));
+    await eventually(() => expect(failures).toHaveBeenCalled());
+    for (const smsStatus of [503, 503, 200]) {
+      Object.assign(office, { smsStatus });
+      server.clock.advance(HOUR);
+      await sendOutbox(server.services);
+    }
+    expect(office.texts).toHaveLength(1);
   });
 });
