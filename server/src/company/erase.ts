@@ -6,7 +6,10 @@ import { companyTables, deleteInBatches } from './table-layouts';
 
 const FILES_AT_ONCE = 50;
 
-/** The caller's sign-in hangs on the first five, and only `samples` knows where the files are. */
+/**
+ * The caller's sign-in hangs on the first five, only `samples` knows where the files are, and the
+ * audit log goes with the company or not at all.
+ */
 const LAST_TO_GO: CompanyTable[] = [
   'companies',
   'locations',
@@ -14,6 +17,7 @@ const LAST_TO_GO: CompanyTable[] = [
   'users',
   'sessions',
   'samples',
+  'auditEntries',
 ];
 
 async function eraseMedia(db: CompanyDb, media: MediaStore): Promise<void> {

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql, SqliteIntrospector, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { isSqlite } from '../database/catalog';
 import type { CompanyDb, CompanyTable } from '../database/company-db';
 import type { Database } from '../database/database';
 
@@ -14,10 +15,9 @@ export interface TableLayout {
 export type AnyRow = Record<string, string | number | null>;
 
 async function keyOf({ acrossCompanies }: Database, table: string): Promise<string[]> {
-  const query: RawBuilder<{ name: string }> =
-    acrossCompanies.introspection instanceof SqliteIntrospector
-      ? sql`select name from pragma_table_info(${table}) where pk > 0 order by pk`
-      : sql`select column_name as name from information_schema.key_column_usage
+  const query: RawBuilder<{ name: string }> = isSqlite(acrossCompanies)
+    ? sql`select name from pragma_table_info(${table}) where pk > 0 order by pk`
+    : sql`select column_name as name from information_schema.key_column_usage
           where table_schema = current_schema() and constraint_name = ${`${table}_pk`}
           order by ordinal_position`;
   const { rows } = await query.execute(acrossCompanies);

@@ -1,4 +1,6 @@
-import { sql, SqliteIntrospector, type Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
+import { isSqlite } from '../catalog';
+import type { Tables } from '../tables';
 
 const REFUSAL = sql.lit('The audit log is append-only');
 const COMPANY_EXISTS = sql`exists (select 1 from companies where "companyId" = old."companyId")`;
@@ -22,6 +24,6 @@ const IN_POSTGRES = [
 
 /** An entry never changes, and goes only with its company. */
 export async function makeAuditAppendOnly(db: Kysely<unknown>): Promise<void> {
-  const statements = db.introspection instanceof SqliteIntrospector ? IN_SQLITE : IN_POSTGRES;
+  const statements = isSqlite(db as Kysely<Tables>) ? IN_SQLITE : IN_POSTGRES;
   for (const statement of statements) await statement.execute(db);
 }

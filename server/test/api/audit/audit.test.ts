@@ -62,3 +62,11 @@ it("is shown only to the company's own admins", async () => {
   expect((await manager.api.send(listAuditEntries)).status).toBe(403);
   expect((await theirs.admin.call(listAuditEntries, { query })).items).toEqual([]);
 });
+
+it('is append-only in the database itself', async () => {
+  const { owner } = await sampleCompany(server.api);
+  const db = server.services.database.forCompany(owner.companyId);
+  const edit = db.update('auditEntries').set({ actorName: 'Nobody' });
+  await expect(edit.execute()).rejects.toThrow('append-only');
+  await expect(db.deleteFrom('auditEntries').execute()).rejects.toThrow('append-only');
+});
