@@ -2,10 +2,11 @@ import type { printBadges } from '@paband/core/api/badges';
 import { chunk } from 'es-toolkit';
 import type { BitMatrix } from 'qrcode';
 import { companyFacts } from '../company/facts';
-import { found, Problem } from '../http/problem';
+import { found, invalidField, Problem } from '../http/problem';
 import type { Call, Download } from '../http/route';
 import { pdfDownload } from '../pdf/document';
 import type { Typesetter } from '../pdf/typesetter';
+import type { EmployeeRow } from '../people/tables';
 import { ensureBadges } from './issue-badges';
 
 /** In points: 54 by 85.6 mm, which fits the holders sold for identity cards. */
@@ -50,18 +51,29 @@ function drawCard(page: Typesetter, card: Card, place: number): void {
   page.line(card.code, { ...line, y: top + 224, size: 10, color: FAINT });
 }
 
-export async function badgeSheet(call: Call<typeof printBadges>): Promise<Download> {
-  const { db, services, body } = call;
-  const chosen = body.employeeIds && new Set(body.employeeIds);
-  const active = await db
+async function chosenEmployees({
+  db,
+  body,
+}: Call<typeof printBadges>): Promise<Pick<EmployeeRow, 'id' | 'name' | 'code'>[]> {
+  const everyone = await db
     .selectFrom('employees')
-    .select(['id', 'name', 'code', 'locationId'])
-    .where('deactivatedAt', 'is', null)
+    .select(['id', 'name', 'code', 'locationId', 'deactivatedAt'])
     .orderBy('nameKey')
     .execute();
-  const employees = active
-    .filter(({ id }) => !chosen || chosen.has(id))
+  const ids = body.employeeIds && new Set(body.employeeIds);
+  const named = everyone.filter(({ id }) => !ids || ids.has(id));
+  if (ids && named.length < ids.size) throw invalidField('employeeIds', 'not_a_choice');
+  const { locations } = await companyFacts(db);
+  if (body.locationId && !locations.has(body.locationId))
+    throw invalidField('locationId', 'not_a_choice');
+  return named
+    .filter(({ deactivatedAt }) => deactivatedAt === null)
     .filter(({ locationId }) => !body.locationId || locationId === body.locationId);
+}
+
+export async function badgeSheet(call: Call<typeof printBadges>): Promise<Download> {
+  const { db, services } = call;
+  const employees = await chosenEmployees(call);
   if (employees.length === 0) throw new Problem(409, 'no_badges_to_print');
 
   const tokens = await ensureBadges(
