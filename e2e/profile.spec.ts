@@ -29,8 +29,13 @@ test('the theme and the language outlast a restart', async ({ page, company }) =
   await inspect(page, 'privacy-urdu-light');
 });
 
-test('a worker changes their password, and signs out while offline', async ({ page, context, company }) => {
-  const { phone } = await hire(company);
+test('a worker changes their password, and signs out while offline', async ({
+  page,
+  context,
+  company,
+}) => {
+  const { phone, name } = await hire(company);
+  const stored = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
   const password = 'a better password';
   await signInAs(page, { phone });
   await page.goto('/app/profile');
@@ -44,10 +49,12 @@ test('a worker changes their password, and signs out while offline', async ({ pa
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Password changed')).toBeVisible();
 
+  await expect.poll(stored).toContain('facts/');
   await context.setOffline(true);
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('heading', { name: 'Welcome to Paband' })).toBeVisible();
+  await expect.poll(stored).not.toContain(name);
   await context.setOffline(false);
   await submitSignIn(page, { phone, password });
   await expectSignedIn(page);
@@ -67,8 +74,13 @@ test('a promotion shows without signing in again', async ({ page, company }) => 
 test("a worker reads the company's retention and withdraws consent", async ({ page, company }) => {
   test.skip(lacksSharedData('faces'), 'needs ../shared/faces');
   const worker = await hire(company, { verify: 'face' });
-  const samples = sharedEntries('faces', 'lfw', 'Abdullah_Gul').slice(0, 3).map((file): FormField => ['sample', readFileSync(file)]);
-  await company.admin.call(enroll, { params: { id: worker.id, kind: 'face' }, form: [['consent', 'true'], ...samples] });
+  const samples = sharedEntries('faces', 'lfw', 'Abdullah_Gul')
+    .slice(0, 3)
+    .map((file): FormField => ['sample', readFileSync(file)]);
+  await company.admin.call(enroll, {
+    params: { id: worker.id, kind: 'face' },
+    form: [['consent', 'true'], ...samples],
+  });
   await company.admin.call(updateCompany, { body: { retentionDays: 45 } });
   await signInAs(page, worker);
   await page.goto('/app/profile/privacy');

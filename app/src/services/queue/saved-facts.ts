@@ -17,6 +17,10 @@ export function saveFacts(store: KeyValueStore, owner: string, saved: SavedFacts
   return store.write([[keyOf(owner), JSON.stringify({ format: QUEUE_FORMAT, ...saved })]]);
 }
 
+export function forgetFacts(store: KeyValueStore, owner: string): Promise<void> {
+  return store.write([[keyOf(owner), null]]);
+}
+
 /** A copy that cannot be read counts as none, since the server can give another. */
 export async function readFacts(store: KeyValueStore, owner: string): Promise<SavedFacts | null> {
   const text = await store.get(keyOf(owner));
