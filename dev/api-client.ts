@@ -19,7 +19,15 @@ export interface ApiReply {
 
 export type ApiAnswer<E> = E extends { download: unknown } ? Buffer : Part<E, 'response'>;
 
-function encodeBody({ body, form }: ApiInput): Blob | FormData | undefined {
+export function addressOf(server: string, { path }: Endpoint, input: ApiInput): URL {
+  const url = new URL(pathWith(path, input.params), server);
+  for (const [name, value] of Object.entries(input.query ?? {})) {
+    if (value !== undefined) url.searchParams.set(name, String(value));
+  }
+  return url;
+}
+
+export function encodeBody({ body, form }: ApiInput): Blob | FormData | undefined {
   if (body !== undefined) return new Blob([JSON.stringify(body)], { type: 'application/json' });
   if (!form) return undefined;
   const data = new FormData();
@@ -48,11 +56,7 @@ export class ApiClient {
 
   /** The reply, whatever its status. */
   async send(endpoint: Endpoint, input: ApiInput = {}): Promise<ApiReply> {
-    const url = new URL(pathWith(endpoint.path, input.params), this.url);
-    for (const [name, value] of Object.entries(input.query ?? {})) {
-      if (value !== undefined) url.searchParams.set(name, String(value));
-    }
-    const response = await fetch(url, {
+    const response = await fetch(addressOf(this.url, endpoint, input), {
       method: endpoint.method,
       headers: {
         ...(this.accessToken && { authorization: `Bearer ${this.accessToken}` }),

@@ -1,12 +1,6 @@
 import type { TestProject } from 'vitest/node';
 import { startPostgres } from '../../../dev/postgres';
 
-declare module 'vitest' {
-  interface ProvidedContext {
-    postgresUrl?: string;
-  }
-}
-
 export async function setup(project: TestProject) {
   const postgres = await startPostgres();
   project.provide('postgresUrl', postgres.url);

@@ -13,6 +13,12 @@ import type { Services } from '../../src/services';
 import { ScriptedMatcher } from './scripted-matcher';
 import { TestClient } from './test-client';
 
+declare module 'vitest' {
+  interface ProvidedContext {
+    postgresUrl?: string;
+  }
+}
+
 /** A Monday. */
 const START = '2026-12-14T09:00';
 
