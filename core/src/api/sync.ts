@@ -8,12 +8,17 @@ import {
   SYNC_STATES,
   VERIFY_RESULTS,
 } from '../attendance/vocabulary';
-import { decimal, flag, instant, oneOf, text, uuid } from '../input/fields';
+import { decimal, flag, instant, oneOf, says, text, uuid } from '../input/fields';
 import { endpoint, PEOPLE } from './endpoint';
 import { latitude, longitude } from './locations';
 import { bool, choice, int, listOf, num, str } from './shapes';
 
 export const MAX_SYNC_PUNCHES = 200;
+
+/** Only a label, so one that we do not know must not cost the punch. */
+const platform = oneOf(PLATFORMS)
+  .transform((sent: unknown) => PLATFORMS.find(name => name === String(sent).toLowerCase()) ?? null)
+  .nullable();
 
 /** What a device observed. Checked one by one, so that a bad punch never fails its batch. */
 export const sentPunch = object({
@@ -21,11 +26,13 @@ export const sentPunch = object({
   type: oneOf(PUNCH_TYPES).required(),
   at: instant.required(),
   ageMs: decimal(0, 1e11, 'invalid_value').nullable(),
+  /** At the tap, `at` agreed with the server's last known time, carried on the clock of `ageMs`. */
+  clockChecked: flag.nullable(),
   lat: latitude.nullable(),
   lng: longitude.nullable(),
   accuracyM: decimal(0, 1e8, 'invalid_value').nullable(),
   mocked: flag.nullable(),
-  platform: oneOf(PLATFORMS).nullable(),
+  platform,
   canRetry: flag.nullable(),
   qrToken: text(200).nullable(),
 });
@@ -36,6 +43,8 @@ export const syncResultShape = object({
   syncState: choice(SYNC_STATES),
   reason: choice(PUNCH_REASONS).nullable(),
   message: str.nullable(),
+  /** Why an `invalid` punch could not be read, by field. */
+  errors: object().optional().default(undefined),
   attemptsLeft: int.optional(),
   hint: choice(SAMPLE_HINTS).optional(),
   at: str.nullable(),
@@ -53,7 +62,7 @@ export const syncPunches = endpoint({
   path: '/punches/sync',
   summary: 'Hand in punches, and get one result for each',
   allow: [...PEOPLE, 'kiosk', 'leaver', 'former_kiosk'],
-  body: object({ punches: array().max(MAX_SYNC_PUNCHES).required() }),
+  body: object({ punches: array().max(MAX_SYNC_PUNCHES, says('too_many_punches')).required() }),
   upload: {
     batch: 'The JSON body, first. Files follow, named <punch id>.photo and <punch id>.voice',
   },

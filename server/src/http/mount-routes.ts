@@ -22,8 +22,9 @@ declare module 'fastify' {
 
 function inputsOf({ params, query, body, upload }: Endpoint, request: FastifyRequest): object {
   if (params && !params.isValidSync(request.params)) throw new Problem(404, 'not_found');
+  if (body && !upload && request.isMultipart()) throw new Problem(415, 'unreadable_request');
   // A handler reads its own multipart body, as a stream.
-  const hasJson = body && !(upload && request.isMultipart());
+  const hasJson = body && !request.isMultipart();
   return {
     params: params && (params.cast(request.params) as unknown),
     query: query && (validated(query, { ...(request.query as object) }) as unknown),

@@ -14,6 +14,13 @@ interface UploadLimits {
   totalBytes: number;
 }
 
+function tooLarge(field: string, { totalBytes }: UploadLimits): Problem {
+  return new Problem(413, 'too_large', {
+    errors: { [field]: 'too_many_megabytes' },
+    values: { megabytes: totalBytes / MEGABYTE },
+  });
+}
+
 async function readParts(request: FastifyRequest, limits: UploadLimits): Promise<Upload> {
   const upload: Upload = { fields: new Map(), files: [] };
   let room = limits.totalBytes;
@@ -21,6 +28,7 @@ async function readParts(request: FastifyRequest, limits: UploadLimits): Promise
     limits: { files: limits.files, fileSize: room + 1, fields: 4, fieldSize: MEGABYTE },
   });
   for await (const part of parts) {
+    if (!part.fieldname) throw new Problem(400, 'unreadable_request');
     if (part.type === 'field') {
       upload.fields.set(part.fieldname, part.value);
       continue;
@@ -28,7 +36,7 @@ async function readParts(request: FastifyRequest, limits: UploadLimits): Promise
     const chunks: Buffer[] = [];
     for await (const chunk of part.file as AsyncIterable<Buffer>) {
       room -= chunk.length;
-      if (room < 0) throw new Problem(413, 'too_large');
+      if (room < 0) throw tooLarge(part.fieldname, limits);
       chunks.push(chunk);
     }
     upload.files.push({ field: part.fieldname, bytes: Buffer.concat(chunks) });
