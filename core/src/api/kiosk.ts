@@ -1,6 +1,6 @@
-import { array, mixed, object, type InferType } from 'yup';
+import { mixed, object, type InferType } from 'yup';
 import { PUNCH_TYPES, VERIFY_MODES } from '../attendance/vocabulary';
-import { instant, text, uuid } from '../input/fields';
+import { instant, text, upTo, uuid } from '../input/fields';
 import type { Assignment, ShiftSources } from '../schedules/model';
 import { correctionShape } from './corrections';
 import { endpoint } from './endpoint';
@@ -40,7 +40,7 @@ export const getKioskCache = endpoint({
   path: '/kiosk/cache',
   summary: 'What a kiosk needs to work offline, without the groups whose tags it already holds',
   allow: ['kiosk'],
-  body: object({ tags: array(text(40).required()).max(256).default([]) }),
+  body: object({ tags: upTo(256, text(40).required()).default([]) }),
   response: object({ facts: kioskFactsShape, groups: listOf(badgeGroupShape) }),
 });
 
