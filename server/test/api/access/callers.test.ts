@@ -92,6 +92,20 @@ test("another company's id or badge is refused wherever it stands in a request",
   expect(tried).toBeGreaterThan(80);
 });
 
+test.for([
+  'POST /punches',
+  'POST /punches/accept',
+  'POST /punches/{id}/void',
+  'POST /review/days/confirm',
+  'POST /corrections/{id}/approve',
+  'POST /corrections/{id}/reject',
+  'POST /leaves/{id}/approve',
+  'POST /leaves/{id}/reject',
+])("%s refuses a manager's own record", async route => {
+  const request = requestFor(route, 'manager', { ...places.ours, employee: places.ours.manager });
+  expect(await attempt(route, 'manager', request)).toMatchObject({ outcome: 403, changes: [] });
+});
+
 test("another company's badge makes no punch", async () => {
   const request = syncInput([validPunch(places.theirs)]);
   expect(await attempt('POST /punches/sync', 'kiosk', request)).toMatchObject({

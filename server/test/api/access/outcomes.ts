@@ -111,6 +111,7 @@ const RULES: Record<string, Rule> = {
       'POST /employees/{id}/invite',
       'POST /employees/{id}/badge',
       'POST /employees/{id}/enrollments/{kind}',
+      'POST /employees/{id}/enrollments/{kind}/check',
       'POST /employees/{id}/assignments',
       'DELETE /employees/{id}/assignments/{assignmentId}',
       'DELETE /assignments/{id}',

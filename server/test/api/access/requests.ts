@@ -73,6 +73,9 @@ function peopleRequests(place: Workplace): Requests {
     'GET /employees/import/template': {},
     'GET /employees/{id}/enrollments': { params },
     'POST /employees/{id}/enrollments/{kind}': enrollInput(params.id, 'face'),
+    'POST /employees/{id}/enrollments/{kind}/check': enrollInput(params.id, 'face', [
+      scriptedSample(),
+    ]),
     'DELETE /employees/{id}/enrollments/{kind}': { params: { ...params, kind: 'face' } },
     'GET /employees/{id}/photo': { params },
   };
