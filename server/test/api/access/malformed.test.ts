@@ -24,7 +24,7 @@ async function statusesOfReaders() {
 async function trySpoiling(route: string, caller: CallerName, valid: ApiInput) {
   const endpoint = endpointOf(route);
   for (const [fault, request] of spoiledRequests(endpoint, valid, ROUTES.indexOf(route))) {
-    const { status, body } = await clientOf(caller).send(endpoint, request);
+    const { status } = await clientOf(caller).send(endpoint, request);
     const wrote = status < 300 && endpoint.method !== 'GET';
     const statuses = [status, ...(wrote ? await statusesOfReaders() : [])];
     expect.soft(Math.max(...statuses), `${fault} gave ${statuses}`).toBeLessThan(500);

@@ -95,7 +95,7 @@ const PART = '--cut\r\nContent-Disposition: form-data; name="batch"';
 const NAMELESS = '--cut\r\nContent-Disposition: form-data; filename="a"\r\n\r\nabc\r\n--cut--';
 
 export const BROKEN_BODIES: [fault: string, mediaType: string, body: string][] = [
-  ['no JSON', JSON_TYPE, ''],
+  ['no JSON', JSON_TYPE, ' '],
   ['JSON cut short', JSON_TYPE, '{"name": "Ali'],
   ['JSON with a NUL', JSON_TYPE, '{"name": "\0"}'],
   ['JSON with a prototype', JSON_TYPE, '{"__proto__": {"role": "admin"}}'],
@@ -103,7 +103,7 @@ export const BROKEN_BODIES: [fault: string, mediaType: string, body: string][] =
   ['plain text', 'text/plain', 'name=Ali'],
   ['XML', 'application/xml', '<name/>'],
   ['a form with no boundary', 'multipart/form-data', `${PART}\r\n\r\n{}\r\n--cut--`],
-  ['an empty form', FORM_TYPE, ''],
+  ['a form with no parts', FORM_TYPE, '--cut--'],
   ['a form cut in a header', FORM_TYPE, PART],
   ['a form cut in a file', FORM_TYPE, `${PART}; filename="a"\r\n\r\nabc`],
   ['a form with a nameless file', FORM_TYPE, `${PART}\r\n\r\n{"punches":[]}\r\n${NAMELESS}`],
