@@ -38,13 +38,20 @@ export const sentPunch = object({
 });
 export type SentPunch = InferType<typeof sentPunch>;
 
+/** `body` stands for an entry that is no punch at all. */
+const fieldErrors = object(
+  Object.fromEntries(
+    [...Object.keys(sentPunch.fields), 'body'].map(name => [name, str.optional()]),
+  ),
+);
+
 export const syncResultShape = object({
   id: str.nullable(),
   syncState: choice(SYNC_STATES),
   reason: choice(PUNCH_REASONS).nullable(),
   message: str.nullable(),
   /** Why an `invalid` punch could not be read, by field. */
-  errors: object().optional().default(undefined),
+  errors: fieldErrors.optional().default(undefined),
   attemptsLeft: int.optional(),
   hint: choice(SAMPLE_HINTS).optional(),
   at: str.nullable(),

@@ -20,7 +20,7 @@ export function clocksDisagree(one: Instant, other: Instant): boolean {
 
 /** `firstArrivedAt` differs from `arrivedAt` when a pending punch is sent again. */
 export function judgeTime(
-  sent: { at: Instant; ageMs?: number | null },
+  sent: { at: Instant; ageMs?: number | null; clockChecked?: boolean | null },
   arrivedAt: Instant,
   firstArrivedAt: Instant = arrivedAt,
 ): TimeVerdict {
@@ -36,6 +36,8 @@ export function judgeTime(
     return late ? { ...asSent, flags: ['time_unverified'] } : asSent;
   }
   const at = Math.round(arrivedAt - sent.ageMs);
-  if (!clocksDisagree(at, sent.at)) return asSent;
+  // A phone can fall asleep between reading the age and getting the request out.
+  const wasHeldUp = sent.clockChecked === true && at > sent.at;
+  if (wasHeldUp || !clocksDisagree(at, sent.at)) return asSent;
   return { at, deviceAt: sent.at, flags: ['clock_changed'], rejected: rejected ?? limitBroken(at) };
 }

@@ -5,6 +5,9 @@ import type { PunchFlag, PunchReason, SyncState, VerifyResult } from './vocabula
 // No device holds a punch this long: its clock had been reset.
 const LONGEST_DELAY = 366 * DAY;
 
+/** How long after its arrival Clock points out a rejected punch. */
+export const REJECTED_SHOWN_FOR = 7 * DAY;
+
 export interface JudgedPunch {
   syncState: SyncState;
   reason: PunchReason | null;
@@ -36,10 +39,14 @@ export function isAhead(at: Instant, now: Instant): boolean {
   return judgeTime({ at }, now).rejected === 'in_future';
 }
 
+export function isFromResetClock(at: Instant, receivedAt: Instant): boolean {
+  return receivedAt - at >= LONGEST_DELAY;
+}
+
 /** A punch that fails this cannot be accepted as it is: its right time has to be entered. */
 export function hasPlausibleTime(
   { at, receivedAt }: { at: Instant; receivedAt: Instant },
   now: Instant,
 ): boolean {
-  return !isAhead(at, now) && receivedAt - at < LONGEST_DELAY;
+  return !isAhead(at, now) && !isFromResetClock(at, receivedAt);
 }

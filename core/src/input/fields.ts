@@ -75,6 +75,18 @@ export function isRealDate(value: string): boolean {
 // Without a zone, the same text would mean another instant on each machine.
 const ZONED_TIME = /^T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
 
+/** ISO 8601 and RFC 3339 also allow +0500, +05, a space and small letters. */
+function plainInstant(written: string): string {
+  return written
+    .trim()
+    .toUpperCase()
+    .replace(' ', 'T')
+    .replace(
+      /(:[\d.]{2,12}[+-]\d\d)(\d\d)?$/,
+      (_all, start, minutes = '00') => `${start}:${minutes}`,
+    );
+}
+
 function isInstant(value: string): boolean {
   return (
     isRealDate(value.slice(0, 10)) &&
@@ -101,7 +113,11 @@ export const time = tidied(typed => plainDigits(typed).replace(/^\d:/, '0$&')).m
   says('time_format'),
 );
 
-export const instant = string().test('instant', says('instant_format'), whenGiven(isInstant));
+export const instant = tidied(plainInstant).test(
+  'instant',
+  says('instant_format'),
+  whenGiven(isInstant),
+);
 
 export const email = tidied(typed => typed.toLowerCase())
   .max(254)

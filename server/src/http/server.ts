@@ -5,6 +5,7 @@ import { MINUTE } from '@paband/core/time/dates';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Services } from '../services';
 import { allRoutes } from './all-routes';
+import { allowEmptyBodies } from './empty-body';
 import { answerWithProblem } from './errors';
 import { mountRoutes } from './mount-routes';
 import { serveOpenApi } from './openapi';
@@ -31,6 +32,7 @@ export async function buildServer(services: Services): Promise<FastifyInstance> 
 
   setSecurityHeaders(server);
   shedOverload(server);
+  allowEmptyBodies(server);
   await server.register(compress, {
     encodings: ['gzip'],
     threshold: 8 * 1024,

@@ -1,8 +1,16 @@
 import type { ClockFacts } from '@paband/core/api/clock';
 import { LOOK_BACK } from '@paband/core/attendance/rejudge';
+import { REJECTED_SHOWN_FOR } from '@paband/core/attendance/review';
 import { periodHolding } from '@paband/core/payroll/periods';
 import { schedulesUsed } from '@paband/core/schedules/assignments';
-import { addDays, instantAt, localDate, toIso, type LocalDate } from '@paband/core/time/dates';
+import {
+  addDays,
+  instantAt,
+  localDate,
+  toIso,
+  type Instant,
+  type LocalDate,
+} from '@paband/core/time/dates';
 import { employeeInReach, ownEmployeeId } from '../access/reach';
 import { companyFacts } from '../company/facts';
 import type { CompanyDb } from '../database/company-db';
@@ -23,7 +31,18 @@ async function historySince(
   db: CompanyDb,
   { id, name }: EmployeeRow,
   from: LocalDate,
+  now: Instant,
 ): Promise<Pick<ClockFacts, 'punches' | 'corrections'>> {
+  // The phone forgets a punch once it is answered, however long ago its clock dated it.
+  const lateComers = await db
+    .selectFrom('punches')
+    .selectAll()
+    .where('review', '=', 'needed')
+    .where('workDay', '<', from)
+    .where('reason', '=', 'too_old')
+    .where('employeeId', '=', id)
+    .where('receivedAt', '>', now - REJECTED_SHOWN_FOR)
+    .execute();
   const punches = await db
     .selectFrom('punches')
     .selectAll()
@@ -40,7 +59,7 @@ async function historySince(
     .orderBy('requestedAt')
     .execute();
   return {
-    punches: punches.map(row => presentPunch(row, name)),
+    punches: [...lateComers, ...punches].map(row => presentPunch(row, name)),
     corrections: corrections.map(row => presentCorrection(row, name)),
   };
 }
@@ -68,6 +87,6 @@ export async function clockFacts(visit: Visit): Promise<ClockFacts> {
     calendar: { ...calendar, schedules: schedulesUsed(calendar) },
     period: { from: period.from, to: period.to },
     lockedRanges: facts.finalized.map(locked => ({ from: locked.from, to: locked.to })),
-    ...(await historySince(db, employee, from)),
+    ...(await historySince(db, employee, from, now)),
   };
 }

@@ -1,7 +1,8 @@
 import type { SyncResult } from '@paband/core/api/sync';
 import { ATTEMPT_WINDOW } from '@paband/core/attendance/verification';
+import { messageText } from '@paband/core/messages/catalog';
 import type { Instant } from '@paband/core/time/dates';
-import { groupBy, maxBy } from 'es-toolkit';
+import { groupBy, mapValues, maxBy } from 'es-toolkit';
 import { isKiosk, type Caller } from '../../access/caller';
 import type { Visit } from '../../http/route';
 import { checkSamples, type SampleJob } from '../../verification/check-samples';
@@ -56,7 +57,8 @@ export async function handIn(visit: Visit<Caller>, batch: Batch): Promise<SyncRe
 
   // A phone's contact is otherwise noted by the lock that its punches took.
   if (isKiosk(caller) || claims.length === 0) await noteContact(visit);
-  return batch.places.map(({ sentId, id }) =>
-    presentOutcome(sentId, (id && outcomes.get(id)) || 'invalid', language),
-  );
+  return batch.places.map(({ sentId, id, errors }) => ({
+    ...presentOutcome(sentId, (id && outcomes.get(id)) || 'invalid', language),
+    errors: errors && mapValues(errors, code => messageText(code, language)),
+  }));
 }

@@ -62,7 +62,7 @@ export async function identify(
   const outcomes = new Map<string, Outcome>();
   for (const { sent, samples } of punches) {
     const row = stored?.get(sent.id);
-    const time = judgeTime({ at: Date.parse(sent.at), ageMs: sent.ageMs }, now);
+    const time = judgeTime({ ...sent, at: Date.parse(sent.at) }, now);
     const holder = await holderOf(visit, sent, time.at);
     const known = holder && row && answerToRepeat(row, holder.employeeId, caller);
     if (holder && !known) claims.push({ sent, samples, time, ...holder });

@@ -1,7 +1,8 @@
 import { MAX_SYNC_PUNCHES, sentPunch, syncPunches, type SentPunch } from '@paband/core/api/sync';
 import { BIOMETRIC_KINDS, type BiometricKind } from '@paband/core/attendance/vocabulary';
+import type { MessageCode } from '@paband/core/messages/catalog';
 import { attempt, isPlainObject } from 'es-toolkit';
-import { invalidField } from '../../http/problem';
+import { invalidField, type Problem } from '../../http/problem';
 import type { Call } from '../../http/route';
 import { MEGABYTE, readUpload, type Upload } from '../../http/uploads';
 import { validated } from '../../http/validate';
@@ -18,7 +19,7 @@ export interface Batch {
   /** Those that could be read, each id once. */
   punches: Incoming[];
   /** One for each entry: its id as the device spelt it, and as we do if the entry could be read. */
-  places: { sentId: string | null; id: string | null }[];
+  places: { sentId: string | null; id: string | null; errors?: Record<string, MessageCode> }[];
 }
 
 /** Clients send the JSON as a plain field, as a field typed as JSON, or as a file. */
@@ -45,8 +46,8 @@ function batchOf(entries: unknown[], uploaded: Upload['files']): Batch {
   const punches = new Map<string, Incoming>();
   const places = entries.map(entry => {
     const sentId = isPlainObject(entry) && typeof entry.id === 'string' ? entry.id : null;
-    const [, sent] = attempt(() => validated(sentPunch, entry));
-    if (!sent) return { sentId, id: null };
+    const [refusal, sent] = attempt<SentPunch, Problem>(() => validated(sentPunch, entry));
+    if (!sent) return { sentId, id: null, errors: refusal?.details.errors };
     const first = punches.get(sent.id) ?? { sent, samples: samplesOf(sent.id, files) };
     punches.set(sent.id, first);
     // A second badge under one id is another person's punch, and must not pass as stored.

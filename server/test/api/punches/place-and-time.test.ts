@@ -126,6 +126,21 @@ describe('device clocks', () => {
     ]);
   });
 
+  test('does not move a punch from a checked clock when its request was held up', async () => {
+    const { phone } = await workplace(server);
+    server.clock.set('2026-12-14T09:40');
+    const results = await sync(
+      phone,
+      punch('in', '09:00', { ageMs: 500, clockChecked: true }),
+      // No delay can make an age too great.
+      punch('out', '09:35', { ageMs: 20 * MINUTE, clockChecked: true }),
+    );
+    expect(results).toMatchObject([
+      { at: timeAt('09:00'), flags: [] },
+      { at: timeAt('09:20'), flags: ['clock_changed'] },
+    ]);
+  });
+
   test('allows five minutes ahead and no more', async () => {
     const { phone } = await workplace(server);
     const results = await sync(

@@ -90,6 +90,18 @@ test('gives a phone all that it needs offline, and only its own schedules', asyn
   expect(Object.keys(facts.calendar.schedules)).toEqual([company.schedule.id]);
 });
 
+test('for a week, shows a phone its own punch that a reset clock dated 2020', async () => {
+  const { company, phone } = await workplace(server);
+  const sent = punch('in', '2020-01-01T05:00');
+  await sync(phone, sent);
+  await sync((await hire(company)).api, punch('in', '2020-01-01T05:00'));
+  expect((await phone.call(getClockFacts)).punches).toMatchObject([
+    { id: sent.id, reason: 'too_old' },
+  ]);
+  server.clock.set('2026-12-22T09:00');
+  expect((await phone.call(getClockFacts)).punches).toEqual([]);
+});
+
 test('notes when a phone was last heard from, without a write for each call', async () => {
   const { phone, db } = await workplace(server);
   const employee = () =>
