@@ -75,7 +75,7 @@ test('an admin finds someone, gives them a manager and a raise, then deactivates
   await page.goto('/app/employees');
   await expect(shown(page, manager.name)).toBeVisible();
   await inspect(page, 'employees');
-  await field(page, 'Search by name, code or mobile').fill('bilal');
+  await field(page, 'Name, code or mobile').fill('bilal');
   await expect(shown(page, manager.name)).toHaveCount(0);
   await press(page, `Open ${worker.name}`);
 

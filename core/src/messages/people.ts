@@ -136,7 +136,7 @@ export const peopleMessages = {
   },
   cell_nothing_to_name: {
     en: 'The company has no {{column}} yet. Add "{{value}}" first.',
-    ur: 'یہ ابھی ادارے میں موجود نہیں۔ پہلے {{value}} شامل کریں۔',
+    ur: 'یہ ابھی کمپنی میں موجود نہیں۔ پہلے {{value}} شامل کریں۔',
   },
   cell_names_several: {
     en: 'More than one {{column}} is called "{{value}}". Rename one of them in Paband.',

@@ -31,7 +31,7 @@ export const punchMessages = {
     en: 'unreadable, or made after access ended',
     ur: 'پڑھی نہیں جا سکی، یا اجازت ختم ہونے کے بعد لگائی گئی',
   },
-  voided: { en: 'voided by a manager', ur: 'مینیجر نے منسوخ کر دی' },
+  voided: { en: 'voided by a manager', ur: 'مینیجر نے کالعدم کر دی' },
 
   unreadable: { en: 'that could not be read', ur: 'یہ پڑھا نہیں جا سکا' },
   no_face: { en: 'no face in the photo', ur: 'تصویر میں چہرہ نہیں' },

@@ -53,6 +53,6 @@ export const timesheetMessages = {
   },
   sequence_displaces_punch: {
     en: 'The punch at {{time}} would stop counting. Change or void that one instead.',
-    ur: 'اس سے {{time}} والی حاضری شمار نہیں ہوگی۔ اس کے بجائے اسی کو بدلیں یا منسوخ کریں۔',
+    ur: 'اس سے {{time}} والی حاضری شمار نہیں ہو گی۔ اس کے بجائے اسی کو بدلیں یا کالعدم کریں۔',
   },
 } satisfies Record<string, Translation>;
