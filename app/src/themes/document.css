@@ -58,13 +58,19 @@ body,
 }
 
 /* Fields draw their own ring around the whole box. */
-:focus-visible:not(input, textarea, select) {
+:focus-visible:not(input, textarea, select, main) {
   outline: 2px solid var(--focus-ring);
   outline-offset: 1px;
 }
 
+/* As on a phone, a word that is longer than its line breaks and does not widen its box. */
+body [dir='auto'] {
+  overflow-wrap: anywhere;
+}
+
 input,
-textarea {
+textarea,
+main {
   outline: none;
 }
 

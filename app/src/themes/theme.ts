@@ -20,6 +20,7 @@ export const SIZE = {
   sideMenu: 256,
   /** From this window width the bar becomes a side menu and lists become tables. */
   wideFrom: 900,
+  crampedBelow: 270,
 };
 
 export interface Theme extends Typography {

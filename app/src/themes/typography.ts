@@ -41,5 +41,9 @@ export function typographyFor(language: Language): Typography {
   };
 }
 
-/** Safari on an iPhone zooms the page when a field with smaller text than 16 takes focus. */
-export const INPUT_TEXT_SIZE = Platform.OS === 'web' ? 16 : TEXT_VARIANTS.label.size;
+const MOST_ADDED_POINTS = 16;
+
+/** At the largest setting body text doubles. Titles gain no more than it does, and so still fit. */
+export function mostGrowthOf(variant: TextVariant): number {
+  return 1 + MOST_ADDED_POINTS / TEXT_VARIANTS[variant].size;
+}

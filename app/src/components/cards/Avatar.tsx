@@ -36,7 +36,7 @@ export function Avatar({ name, size = 38, ring = 'avatar' }: Props): ReactElemen
       <Text
         weight="medium"
         align="center"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{ fontSize: size * 0.36, lineHeight: size * 0.62 }}
       >
         {initialsOf(name)}

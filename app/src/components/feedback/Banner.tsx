@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { tint, type Tone } from '../../themes/colors';
 import { RADIUS, SPACE } from '../../themes/theme';
 import { type Action, Button } from '../buttons/Button';
@@ -23,7 +24,7 @@ const Ground = styled.View<{ $tone: Tone }>`
 `;
 
 // Pushes the action onto a line of its own once the words would get less than this.
-const WORDS = { flexBasis: 230, flexGrow: 1, flexShrink: 1 };
+const WORDS_WIDTH = 230;
 
 interface Props {
   message: string;
@@ -40,9 +41,10 @@ export function Banner({
   icon = TONE_ICONS[tone],
   action,
 }: Props): ReactElement {
+  const words = { flexBasis: WORDS_WIDTH * useFontScale(), flexGrow: 1, flexShrink: 1 };
   return (
     <Ground role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" $tone={tone}>
-      <Row gap="md" style={WORDS}>
+      <Row gap="md" style={words}>
         <Icon icon={icon} color={tone} />
         <Stack grow gap="none">
           {!!title && (

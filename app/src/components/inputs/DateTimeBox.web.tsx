@@ -4,11 +4,11 @@ import { View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { formatDate } from '../../i18n/format';
 import { RADIUS, SIZE, SPACE } from '../../themes/theme';
-import { INPUT_TEXT_SIZE } from '../../themes/typography';
 import { FieldBox } from './FieldBox';
 import { FieldFrame } from './FieldFrame';
 import type { DateTimeProps } from './model';
 import { PickedValue } from './PickedValue';
+import { INPUT_TEXT_SIZE } from './text-size';
 
 // Without a last date a browser takes six digits for the year.
 const LAST_DATE = '9999-12-31';

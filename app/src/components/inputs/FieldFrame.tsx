@@ -24,7 +24,7 @@ export function FieldFrame({
   return (
     <View style={{ gap: 6 }}>
       {!hideLabel && (
-        <Row gap="xs">
+        <Row wrap gap="xs">
           <Text weight="medium">{label}</Text>
           {optional && (
             <Text variant="caption" color="muted">

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { INPUT_TEXT_SIZE } from '../../themes/typography';
 import { type Glyph, Icon } from '../icons/Icon';
 import { Row } from '../layout/Row';
 import { Text } from '../texts/Text';
+import { INPUT_TEXT_SIZE } from './text-size';
 
 /** The face of a field that opens a picker. */
 export function PickedValue({ text, icon }: { text?: string; icon: Glyph }): ReactElement {

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { INPUT_TEXT_SIZE } from '../../themes/typography';
 import { Button } from '../buttons/Button';
 import { Touchable } from '../buttons/Touchable';
 import { Dialog } from '../modals/Dialog';
@@ -12,6 +11,7 @@ import { FieldBox } from './FieldBox';
 import { FieldFrame } from './FieldFrame';
 import type { SelectProps } from './model';
 import { PickedValue } from './PickedValue';
+import { INPUT_TEXT_SIZE } from './text-size';
 
 // On iOS the picker is a wheel, shown in a dialog. Elsewhere it lies unseen over our own face.
 const IS_WHEEL = Platform.OS === 'ios';

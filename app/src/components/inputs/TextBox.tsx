@@ -2,12 +2,12 @@ import { type ReactElement, type ReactNode, type Ref, use, useId, useState } fro
 import { type TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { RADIUS, SIZE, SPACE } from '../../themes/theme';
-import { INPUT_TEXT_SIZE } from '../../themes/typography';
 import { type Glyph, Icon } from '../icons/Icon';
 import { FieldBox } from './FieldBox';
 import { FieldFrame } from './FieldFrame';
 import type { InputProps } from './model';
 import { TextInputContext } from './text-input-context';
+import { INPUT_TEXT_SIZE } from './text-size';
 
 export interface TextBoxProps
   extends

@@ -6,6 +6,7 @@ import {
   useState,
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { SPACE, type Space } from '../../themes/theme';
 
 interface Props extends PropsWithChildren {
@@ -16,7 +17,8 @@ interface Props extends PropsWithChildren {
 
 /** Equal cells, in as few and as even rows as fit. */
 export function Grid({ minWidth = 136, gap = 'md', children }: Props): ReactElement {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [width, setWidth] = useState(windowWidth - SPACE.xl);
   const cells = Children.toArray(children).filter(isValidElement);
   const fitting = Math.max(1, Math.floor(width / (minWidth * fontScale + SPACE[gap])));

@@ -43,7 +43,11 @@ export function PageHeader({ title, subtitle, actions }: PageHeaderProps): React
             {title ?? placement.title}
           </Text>
         )}
-        {!!subtitle && <Text color="muted">{subtitle}</Text>}
+        {!!subtitle && (
+          <Text color="muted" maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </Text>
+        )}
       </Stack>
       <Row>{actions}</Row>
     </Row>

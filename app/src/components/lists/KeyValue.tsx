@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useCramped } from '../../hooks/useWide';
 import type { Tone } from '../../themes/colors';
 import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
@@ -18,9 +19,11 @@ interface Props {
 
 export function KeyValue({ label, value, hint, tone, strong }: Props): ReactElement {
   const variant = strong ? 'heading' : 'body';
+  const cramped = useCramped();
+  const Pair = cramped ? Stack : Row;
   return (
-    <Row gap="md" align="start">
-      <Stack grow gap="none">
+    <Pair gap={cramped ? 'none' : 'md'} align="start">
+      <Stack grow={!cramped} gap="none" style={{ maxWidth: '100%' }}>
         <Text variant={variant} color={strong || hint ? 'text' : 'muted'}>
           {label}
         </Text>
@@ -30,11 +33,16 @@ export function KeyValue({ label, value, hint, tone, strong }: Props): ReactElem
           </Text>
         )}
       </Stack>
-      <View style={{ maxWidth: '62%' }}>
-        <TextOrNode variant={variant} weight={strong ? 'bold' : 'medium'} color={tone} align="end">
+      <View style={{ maxWidth: cramped ? '100%' : '62%' }}>
+        <TextOrNode
+          variant={variant}
+          weight={strong ? 'bold' : 'medium'}
+          color={tone}
+          align={cramped ? 'start' : 'end'}
+        >
           {value}
         </TextOrNode>
       </View>
-    </Row>
+    </Pair>
   );
 }

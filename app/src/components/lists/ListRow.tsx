@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { useCramped } from '../../hooks/useWide';
 import { tint } from '../../themes/colors';
 import { RADIUS, SIZE, SPACE } from '../../themes/theme';
 import { Touchable } from '../buttons/Touchable';
@@ -47,17 +48,19 @@ export function ListRow({
   onPress,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const cramped = useCramped();
   const content = (
     <>
       {leading}
-      {icon && <Icon icon={icon} color={danger ? 'danger' : 'muted'} />}
+      {icon && !cramped && <Icon icon={icon} color={danger ? 'danger' : 'muted'} />}
       <Stack grow gap="none">
         <Text variant="label" color={danger ? 'danger' : 'text'}>
           {title}
         </Text>
         {!!subtitle && <Text color="muted">{subtitle}</Text>}
+        {!!value && cramped && <Text color="muted">{value}</Text>}
       </Stack>
-      {!!value && (
+      {!!value && !cramped && (
         <Text color="muted" align="end" style={{ maxWidth: '45%' }}>
           {value}
         </Text>

@@ -26,15 +26,11 @@ function distanceOf({ distanceM }: Punch): string {
 }
 
 function Noted({ text, note }: { text: string; note: string | false }): ReactElement {
-  const wide = useWide();
-  const align = wide ? 'start' : 'end';
   return (
     <Stack gap="none">
-      <Text weight={wide ? 'regular' : 'medium'} align={align}>
-        {text}
-      </Text>
+      <Text>{text}</Text>
       {!!note && (
-        <Text variant="caption" color="muted" align={align}>
+        <Text variant="caption" color="muted">
           {note}
         </Text>
       )}
@@ -46,20 +42,24 @@ export function PunchTable({ date, onOpen, ...list }: Props): ReactElement {
   const { t } = useTranslation(['review', 'common']);
   const wide = useWide();
 
-  function when({ at, workDay }: Punch): ReactElement {
+  function dayNote({ at, workDay }: Punch): string | false {
     const madeOn = localDate(Date.parse(at));
     const otherShift =
       workDay !== date && t('punches.ofShift', { day: formatWeekday(weekdayOf(workDay)) });
-    return (
-      <Noted text={formatTimeAt(at)} note={madeOn === date ? otherShift : formatDate(madeOn)} />
-    );
+    return madeOn === date ? otherShift : formatDate(madeOn);
+  }
+
+  function when(punch: Punch): ReactElement | string {
+    const time = formatTimeAt(punch.at);
+    return wide ? <Noted text={time} note={dayNote(punch)} /> : time;
   }
 
   function what(punch: Punch): ReactElement | string {
     const type = t(`common:punchType.${punch.type}`);
     const source = t(`common:punchSource.${punch.source}`);
     if (wide) return <Noted text={type} note={source} />;
-    return [type, source, distanceOf(punch)].filter(Boolean).join(' · ');
+    const how = [type, source, distanceOf(punch)].filter(Boolean).join(' · ');
+    return [dayNote(punch), how].filter(Boolean).join('\n');
   }
 
   return (

@@ -2,16 +2,23 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { inUrduOrder } from '../../i18n/mixed-script';
+import { systemLook } from '../../services/preferences/system-look';
 import type { ColorName } from '../../themes/colors';
-import { type FontWeight, TEXT_VARIANTS, type TextVariant } from '../../themes/typography';
+import {
+  type FontWeight,
+  mostGrowthOf,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '../../themes/typography';
 
 type Alignment = 'start' | 'center' | 'end';
 
-interface Props extends TextProps {
+interface Props extends Omit<TextProps, 'allowFontScaling'> {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
   align?: Alignment;
+  maxFontSizeMultiplier?: number;
   /** Makes the text a heading of this level for screen readers. */
   heading?: 1 | 2 | 3;
 }
@@ -29,12 +36,14 @@ export function Text({
   color = 'text',
   align = 'start',
   heading,
+  maxFontSizeMultiplier = mostGrowthOf(variant),
   style,
   children,
   ...rest
 }: Props): ReactElement {
   const theme = useTheme();
-  const fontSize = TEXT_VARIANTS[variant].size + theme.extraSize;
+  const zoom = Math.min(systemLook.textZoom, maxFontSizeMultiplier);
+  const fontSize = (TEXT_VARIANTS[variant].size + theme.extraSize) * zoom;
   const look: TextStyle = {
     color: theme.colors[color],
     flexShrink: 1,
@@ -46,7 +55,12 @@ export function Text({
   };
   const semantics = heading && ({ role: 'heading', 'aria-level': heading } as const);
   return (
-    <NativeText {...semantics} {...rest} style={[look, style]}>
+    <NativeText
+      {...semantics}
+      {...rest}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[look, style]}
+    >
       {theme.rtl && typeof children === 'string' ? inUrduOrder(children) : children}
     </NativeText>
   );

@@ -12,6 +12,7 @@ import type { PageHeaderProps } from '../../components/layout/PageHeader';
 import { Row } from '../../components/layout/Row';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/texts/Text';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useWide } from '../../hooks/useWide';
 import { GatePicture } from './GatePicture';
 
@@ -27,7 +28,8 @@ const PICTURE_FROM_HEIGHT = 640;
 function Showcase(): ReactElement {
   const { t } = useTranslation('auth');
   const { colors } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Stack grow align="center" justify="center" style={{ backgroundColor: colors.tile }}>
       <Stack gap="xxl" padding="xxl" style={{ maxWidth: 500 }}>

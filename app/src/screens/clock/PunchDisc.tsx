@@ -63,7 +63,7 @@ export function PunchDisc(): ReactElement {
           weight="bold"
           color="onAccent"
           align="center"
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
         >
           {t(`punch.${saved ? 'saved' : action}`)}
         </Text>

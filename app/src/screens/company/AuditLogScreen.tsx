@@ -31,7 +31,7 @@ export function AuditLogScreen(filter: { action?: string }): ReactElement {
       flex: 6,
       onCard: 'chips',
     },
-    { title: t('audit.who'), render: entry => entry.actorName, flex: 2 },
+    { title: t('audit.who'), render: entry => entry.actorName, flex: 2.5 },
     { title: t('audit.when'), render: entry => formatDateTimeAt(entry.at), flex: 3 },
   ];
 

@@ -32,16 +32,17 @@ function useColumns(): Column<Employee>[] {
   const { t } = useTranslation(['people', 'common']);
   const workplace = useWorkplace().data;
   return [
-    { title: t('field.name'), flex: 2, render: ({ name }) => name },
+    { title: t('field.name'), flex: 2.4, render: ({ name }) => name },
     { title: t('field.code'), flex: 1.1, onCard: 'subtitle', render: ({ code }) => code },
     {
       title: t('field.phone'),
-      flex: 1.2,
+      flex: 1.4,
       onCard: 'hidden',
       render: ({ phone }) => spacedMobile(phone),
     },
     {
       title: t('common:term.location'),
+      flex: 1.4,
       onCard: 'subtitle',
       render: ({ locationId }) => nameAmong(workplace?.locations, locationId),
     },
@@ -52,7 +53,7 @@ function useColumns(): Column<Employee>[] {
     },
     {
       title: t('field.status'),
-      flex: 2.8,
+      flex: 2,
       onCard: 'chips',
       render: employee => <StatusChips employee={employee} />,
     },

@@ -24,7 +24,7 @@ const UPLOAD_TIMEOUT = 5 * MINUTE;
 /** Keeps the buttons a sensible width under a table as wide as the window. */
 function Buttons({ children }: PropsWithChildren): ReactElement {
   return (
-    <View style={{ alignSelf: 'center', maxWidth: 600, width: '100%' }}>
+    <View style={{ alignSelf: 'center', maxWidth: 700, width: '100%' }}>
       <Grid minWidth={260} gap="sm">
         {children}
       </Grid>

@@ -19,7 +19,7 @@ const CELL: ViewStyle = {
   paddingVertical: 6,
 };
 // Seven cells share a phone's width, and each is also read out in full.
-const FITTED = {
+export const FITTED = {
   variant: 'caption',
   align: 'center',
   numberOfLines: 1,

@@ -34,19 +34,25 @@ export function DayList({ days, today, decides, onOpen, onOpenPunch }: Props): R
         stripeOf={day => DAY_STATUS_TONES[day.status]}
         open={{ nameOf, onPress: onOpen }}
         columns={[
-          { title: t('common:term.date'), render: nameOf, flex: 1.2 },
+          { title: t('common:term.date'), render: nameOf, flex: 1.5 },
           { title: t('day.span'), render: spanText, flex: 2.1 },
           {
             title: t('common:term.worked'),
             render: day => minutesText(day.workedMin),
+            flex: 1.5,
             align: 'end',
           },
           { title: t('common:term.late'), render: day => minutesText(day.lateMin), align: 'end' },
-          { title: t('common:term.overtime'), render: day => minutesText(day.otMin), align: 'end' },
+          {
+            title: t('common:term.overtime'),
+            render: day => minutesText(day.otMin),
+            flex: 1.5,
+            align: 'end',
+          },
           {
             title: t('day.status'),
             render: day => <DayChips checks={decides} day={day} />,
-            flex: 2.2,
+            flex: 1.7,
           },
         ]}
       />

@@ -7,7 +7,7 @@ import { formatDuration } from '../../i18n/format';
 
 /** Worked time is given in minutes too, which is what a payslip counts in. */
 export function DayTotals({
-  day: { workedMin, lateMin, otMin },
+  day: { workedMin, lateMin, otMin, open },
 }: {
   day: DayFigures;
 }): ReactElement {
@@ -17,6 +17,7 @@ export function DayTotals({
     <Stack gap="xs">
       <KeyValue
         label={t('common:term.worked')}
+        hint={open ? t('day.addedAtOut') : undefined}
         value={workedMin < 60 ? duration : t('day.inMinutes', { duration, minutes: workedMin })}
       />
       {lateMin > 0 && (

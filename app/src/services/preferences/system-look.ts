@@ -8,4 +8,5 @@ export const systemLook: SystemLook = {
     I18nManager.forceRTL(language === 'ur');
   },
   isRightToLeft: () => I18nManager.isRTL,
+  textZoom: 1,
 };

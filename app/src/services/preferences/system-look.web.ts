@@ -1,9 +1,11 @@
 import { PALETTES } from '../../themes/theme';
 import type { SystemLook } from './types';
 
+const USUAL_FONT_SIZE = 16;
+const root = document.documentElement;
+
 export const systemLook: SystemLook = {
   apply({ scheme, language }) {
-    const root = document.documentElement;
     const { page, success } = PALETTES[scheme];
     root.lang = language;
     root.dir = language === 'ur' ? 'rtl' : 'ltr';
@@ -13,4 +15,5 @@ export const systemLook: SystemLook = {
     document.querySelector('meta[name=theme-color]')?.setAttribute('content', page);
   },
   isRightToLeft: language => language === 'ur',
+  textZoom: Math.max(1, parseFloat(getComputedStyle(root).fontSize) / USUAL_FONT_SIZE),
 };

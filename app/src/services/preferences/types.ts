@@ -11,4 +11,6 @@ export interface SystemLook {
   apply(preferences: Preferences): void;
   /** The direction in force now, which on a phone follows the language only after a restart. */
   isRightToLeft(language: Language): boolean;
+  /** The reader's text size, where the app must apply it. A phone enlarges text by itself. */
+  textZoom: number;
 }

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { CodeField } from '../../../components/forms/CodeField';
 import { Form } from '../../../components/forms/Form';
 import { TextField } from '../../../components/forms/TextField';
-import { Page } from '../../../components/layout/Page';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { device } from '../../../services/device/device';
 import { enterKioskMode } from '../../../services/kiosk/pairings';
 import { Introduction } from '../../auth/Introduction';
+import { WelcomePage } from '../../auth/WelcomePage';
 
 export function PairKioskScreen(): ReactElement {
   const { t } = useTranslation('kiosk');
@@ -21,12 +21,12 @@ export function PairKioskScreen(): ReactElement {
   }, [getValues, setValue]);
 
   return (
-    <Page width="narrow">
+    <WelcomePage>
       <Introduction icon={Tablet} text={t('pair.intro')} />
       <Form form={form} submitLabel={t('pair.submit')} freeToLeave>
         <CodeField form={form} name="code" label={t('field.code')} length={CODE_LENGTH} autoFocus />
         <TextField form={form} name="name" label={t('field.name')} hint={t('field.nameHint')} />
       </Form>
-    </Page>
+    </WelcomePage>
   );
 }

@@ -39,21 +39,17 @@ export function GatePrompt({ cache }: { cache: BadgeCache }): ReactElement {
         />
       )}
       <UnsentWarning />
-      <Row gap="lg">
-        <Icon icon={QrCode} color="success" size={40} />
-        <Stack grow>
+      <Row wrap justify="center" gap="md">
+        <Row gap="md" style={{ flexGrow: 1, flexShrink: 1 }}>
+          <Icon icon={QrCode} color="success" size={40} />
           <Text variant="welcome" heading={1}>
             {t('mode.prompt')}
           </Text>
-        </Stack>
-        <Stack gap="none">
-          <Text variant="welcome" align="end">
-            {formatTimeAt(now)}
-          </Text>
-          <Text color="muted" align="end">
-            {formatDay(localDate(now))}
-          </Text>
-        </Stack>
+        </Row>
+        <Row wrap gap="md" justify="center" style={{ flexShrink: 1 }}>
+          <Text color="muted">{formatDay(localDate(now))}</Text>
+          <Text variant="welcome">{formatTimeAt(now)}</Text>
+        </Row>
       </Row>
     </Stack>
   );

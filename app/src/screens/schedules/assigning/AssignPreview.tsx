@@ -12,7 +12,7 @@ import { Text } from '../../../components/texts/Text';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { formatDateRange, formatWeekday } from '../../../i18n/format';
 import { dayLook } from '../day-look';
-import { WeekStrip } from '../WeekStrip';
+import { FITTED, WeekStrip } from '../WeekStrip';
 import { dayText, scheduleName } from '../words';
 import { type Planned, plannedCalendar } from './planned-calendar';
 import { ShortRestNotice } from './ShortRestNotice';
@@ -48,14 +48,7 @@ export function AssignPreview(planned: Planned): ReactElement {
         </Stack>
         <Row gap="none" aria-hidden>
           {MONDAY_FIRST.map(weekday => (
-            <Text
-              key={weekday}
-              variant="caption"
-              color="muted"
-              align="center"
-              numberOfLines={1}
-              style={{ flex: 1 }}
-            >
+            <Text key={weekday} {...FITTED} color="muted" style={{ flex: 1 }}>
               {formatWeekday(weekday)}
             </Text>
           ))}

@@ -15,6 +15,7 @@ import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { KeyValue } from '../../../components/lists/KeyValue';
 import { Text } from '../../../components/texts/Text';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { formatDuration, formatTime, formatWeekday } from '../../../i18n/format';
 import { tint } from '../../../themes/colors';
 import { RADIUS } from '../../../themes/theme';
@@ -23,7 +24,6 @@ import { hoursText } from '../words';
 const AXIS_STEP_MIN = 360;
 
 const styles = StyleSheet.create({
-  weekday: { width: 54 },
   track: { borderRadius: RADIUS.chip, height: 8, flexDirection: 'row' },
   stretch: { borderRadius: RADIUS.chip },
 });
@@ -67,6 +67,7 @@ function DutyBar({ hours, axis }: { hours: ShiftHours; axis: Axis }): ReactEleme
 
 export function WeekPicture({ plan }: { plan: WeekPlan }): ReactElement {
   const { t } = useTranslation(['schedules', 'common']);
+  const weekdayColumn = { width: 54 * useFontScale() };
   const week = summarizeWeek(plan);
   const axis = axisFor(week);
   const ticks = [0, 0.5, 1].map(part => ((axis.from + part * axis.length) % DAY_MIN) / 60);
@@ -75,7 +76,7 @@ export function WeekPicture({ plan }: { plan: WeekPlan }): ReactElement {
       <Stack role="list" aria-label={t('week.title')} gap="md">
         {week.days.map(({ weekday, hours, scheduledMin }) => (
           <Row key={weekday} role="listitem">
-            <Text weight="medium" color={hours ? 'text' : 'muted'} style={styles.weekday}>
+            <Text weight="medium" color={hours ? 'text' : 'muted'} style={weekdayColumn}>
               {formatWeekday(weekday)}
             </Text>
             <Stack grow gap="xs">
@@ -95,10 +96,10 @@ export function WeekPicture({ plan }: { plan: WeekPlan }): ReactElement {
         ))}
       </Stack>
       <Row aria-hidden>
-        <View style={styles.weekday} />
+        <View style={weekdayColumn} />
         <Row grow justify="between">
           {ticks.map((hour, i) => (
-            <Text key={i} variant="caption" color="muted">
+            <Text key={i} maxFontSizeMultiplier={1} variant="caption" color="muted">
               {formatTime(`${String(hour).padStart(2, '0')}:00`)}
             </Text>
           ))}

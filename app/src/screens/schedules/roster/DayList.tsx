@@ -9,6 +9,7 @@ import { Stack } from '../../../components/layout/Stack';
 import { ListCard } from '../../../components/lists/ListCard';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Text } from '../../../components/texts/Text';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { formatDuration, formatWeekday } from '../../../i18n/format';
 import { dayLook } from '../day-look';
 import { dayText, scheduleName } from '../words';
@@ -16,8 +17,9 @@ import { dayText, scheduleName } from '../words';
 function DateColumn({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation('schedules');
   const isToday = date === localDate(Date.now());
+  const fontScale = useFontScale();
   return (
-    <Stack gap="none" align="center" style={{ minWidth: 40 }}>
+    <Stack gap="none" align="center" style={{ minWidth: 40 * fontScale }}>
       <Text variant="caption" color={isToday ? 'success' : 'muted'}>
         {isToday ? t('day.today') : formatWeekday(weekdayOf(date))}
       </Text>

@@ -9,7 +9,7 @@ import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { Text } from '../../../components/texts/Text';
 import { formatDay, formatWeekday } from '../../../i18n/format';
-import { WeekStrip } from '../WeekStrip';
+import { FITTED, WeekStrip } from '../WeekStrip';
 import { totalText } from '../words';
 
 interface Props {
@@ -48,10 +48,12 @@ function Cover({ days }: RosterCover): ReactElement {
       <Row gap="none">
         {days.map(({ date, onDuty }) => (
           <Stack key={date} grow gap="none" align="center">
-            <Text variant="caption" color={date === today ? 'success' : 'muted'} numberOfLines={1}>
+            <Text {...FITTED} color={date === today ? 'success' : 'muted'}>
               {date === today ? t('day.today') : formatWeekday(weekdayOf(date))}
             </Text>
-            <Text weight="bold">{onDuty}</Text>
+            <Text {...FITTED} variant="body" weight="bold">
+              {onDuty}
+            </Text>
           </Stack>
         ))}
       </Row>
