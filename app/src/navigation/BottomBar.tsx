@@ -48,8 +48,9 @@ export function BottomBar({ current }: { current?: string }): ReactElement {
   const height = SIZE.bar + useSafeAreaInsets().bottom;
   const { bar, punchDisc: Disc } = use(SiteMapContext);
   const edge = Disc ? dippedEdge(width) : `M0 0.5 H${width}`;
+  const lit = bar.some(({ name }) => name === current) ? current : 'More';
   const items = bar.map(screen => (
-    <BarItem key={screen.name} screen={screen} current={screen.name === current} />
+    <BarItem key={screen.name} screen={screen} current={screen.name === lit} />
   ));
   const half = Math.ceil(items.length / 2);
   return (

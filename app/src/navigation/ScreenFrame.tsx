@@ -1,5 +1,5 @@
 import { type ParamListBase, type RouteProp, useIsFocused } from '@react-navigation/native';
-import { type ReactElement, use } from 'react';
+import { type ReactElement, use, useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { ErrorBoundary } from '../components/feedback/ErrorBoundary';
 import { useWide } from '../hooks/useWide';
@@ -12,6 +12,12 @@ export function ScreenFrame({ route }: { route: RouteProp<ParamListBase> }): Rea
   const { bar, menu, stacked, punchDisc } = use(SiteMapContext);
   const wide = useWide();
   const focused = useIsFocused();
+  const frame = useRef<View>(null);
+  useEffect(() => {
+    // The keyboard and screen readers would otherwise stay in the menu, or on a hidden screen.
+    if (focused && Platform.OS === 'web') frame.current?.focus();
+  }, [focused]);
+
   const isThis = ({ name }: ScreenDefinition): boolean => name === route.name;
   const screens = [...menu, ...stacked];
   const screen = screens.find(isThis);
@@ -28,7 +34,12 @@ export function ScreenFrame({ route }: { route: RouteProp<ParamListBase> }): Rea
   // A browser would let the Tab key wander into the screens that lie behind this one.
   const hidden = Platform.OS === 'web' && !focused;
   return (
-    <View role="main" style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>
+    <View
+      ref={frame}
+      role="main"
+      tabIndex={-1}
+      style={{ flex: 1, display: hidden ? 'none' : 'flex' }}
+    >
       <PlacementContext value={placement}>
         <ErrorBoundary>
           <LazyScreen screen={screen} params={route.params} />

@@ -6,10 +6,10 @@ import { useTheme } from 'styled-components/native';
 import { Icon } from '../components/icons/Icon';
 import { Logo } from '../components/icons/Logo';
 import { Row } from '../components/layout/Row';
-import { Stack } from '../components/layout/Stack';
 import { Text } from '../components/texts/Text';
 import { tint } from '../themes/colors';
 import { RADIUS, SIZE, SPACE } from '../themes/theme';
+import { BarItem } from './BarItem';
 import { SiteMapContext } from './contexts';
 import { groupMenu } from './menu-groups';
 import { MenuLink } from './MenuLink';
@@ -18,8 +18,10 @@ import { useEntryInView } from './useEntryInView';
 
 const styles = StyleSheet.create({
   menu: { borderEndWidth: 1, width: SIZE.sideMenu },
-  groups: { gap: SPACE.sm, padding: SPACE.md },
-  group: { paddingBottom: SPACE.xs, paddingHorizontal: SPACE.md },
+  groups: { paddingHorizontal: SPACE.md },
+  group: { borderTopWidth: 1, paddingVertical: 6 },
+  foot: { borderTopWidth: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  abreast: { flexDirection: 'row', paddingHorizontal: SPACE.xs },
   entry: {
     alignItems: 'center',
     borderRadius: RADIUS.card,
@@ -57,12 +59,15 @@ export function SideMenu({ current }: { current?: string }): ReactElement {
   const { colors } = useTheme();
   const { menu } = use(SiteMapContext);
   const { scroller, content, entry } = useEntryInView(current);
+  const edge = { borderColor: colors.barEdge };
+  const settings = menu.filter(screen => screen.menu.group === 'settings');
+  const FootEntry = settings.length > 1 ? BarItem : Entry;
   return (
     <SafeAreaView
       role="navigation"
       aria-label={t('menu.label')}
       edges={['top', 'bottom']}
-      style={[styles.menu, { backgroundColor: colors.bar, borderColor: colors.barEdge }]}
+      style={[styles.menu, edge, { backgroundColor: colors.bar }]}
     >
       <Row padding="md" gap="xs">
         <Logo size={44} />
@@ -70,20 +75,29 @@ export function SideMenu({ current }: { current?: string }): ReactElement {
       </Row>
       <ScrollView persistentScrollbar {...scroller}>
         <View ref={content} style={styles.groups}>
-          {groupMenu(menu).map(({ group, screens }) => (
-            <Stack key={group} gap="none">
-              <Text variant="caption" color="muted" style={styles.group}>
-                {t(`menu.group.${group}`)}
-              </Text>
-              {screens.map(screen => (
-                <View key={screen.name} ref={screen.name === current ? entry : null}>
-                  <Entry screen={screen} current={screen.name === current} />
-                </View>
-              ))}
-            </Stack>
-          ))}
+          {groupMenu(menu.filter(screen => !settings.includes(screen))).map(
+            ({ group, screens }) => (
+              <View
+                key={group}
+                role="group"
+                aria-label={t(`menu.group.${group}`)}
+                style={[styles.group, edge]}
+              >
+                {screens.map(screen => (
+                  <View key={screen.name} ref={screen.name === current ? entry : null}>
+                    <Entry screen={screen} current={screen.name === current} />
+                  </View>
+                ))}
+              </View>
+            ),
+          )}
         </View>
       </ScrollView>
+      <View style={[styles.foot, edge, FootEntry === BarItem && styles.abreast]}>
+        {settings.map(screen => (
+          <FootEntry key={screen.name} screen={screen} current={screen.name === current} />
+        ))}
+      </View>
     </SafeAreaView>
   );
 }
