@@ -12,7 +12,7 @@ test.beforeEach(({ page, company }) => signInAs(page, company.owner));
 
 test('the map goes on only once the admin has read what Google sees', async ({ page, company }) => {
   await page.goto('/app/company');
-  const map = page.getByRole('switch', { name: "Google's street map" });
+  const map = page.getByRole('switch', { name: 'Google’s street map' });
   await expect(map).not.toBeChecked();
   await inspect(page, 'company');
   await map.click();
@@ -49,7 +49,10 @@ test('an owner exports the company and then deletes it', async ({ page, company 
 
 test('the audit log says in plain words who changed a salary', async ({ page, company }) => {
   const worker = await hire(company, { name: 'Asma Bibi' });
-  await company.admin.call(updateEmployee, { params: worker, body: { monthlySalaryPaisa: 6_500_000 } });
+  await company.admin.call(updateEmployee, {
+    params: worker,
+    body: { monthlySalaryPaisa: 6_500_000 },
+  });
   await page.goto('/app/audit');
   await expect(page.getByText('Salary: Rs 65,000 (was Rs 60,000)')).toBeVisible();
   await inspect(page, 'audit');
