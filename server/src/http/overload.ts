@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { SECOND } from '@paband/core/time/dates';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { accountOf } from '../access/caller';
 import { Problem } from './problem';
 import { MEGABYTE } from './uploads';
 
@@ -9,6 +10,7 @@ const MAX_REQUESTS = 1000;
 /** Bodies up to this size, such as a face punch, have room that no backlog can take. */
 const SMALL_BODY = MEGABYTE / 4;
 const ROOM = { small: 64 * MEGABYTE, large: 104 * MEGABYTE };
+const SHARE = { company: 1 / 2, sender: 1 / 4 };
 /** The most that a route reads before it answers 413. */
 const LARGEST = { json: MEGABYTE, upload: 26 * MEGABYTE };
 
@@ -30,24 +32,39 @@ export function tryLater(): Problem {
 }
 
 // A flood of sign-ins, each waiting for its password hash, must leave room for punches.
-function turnOf({ routeOptions }: FastifyRequest): Claim[] {
+function turnOf({ routeOptions }: FastifyRequest): Claim {
   const { endpoint } = routeOptions.config;
   const signingIn = endpoint?.allow === 'anyone' && endpoint.method === 'POST';
-  return [{ pool: signingIn ? 'sign-ins' : 'requests', amount: 1, limit: MAX_REQUESTS }];
+  return { pool: signingIn ? 'sign-ins' : 'requests', amount: 1, limit: MAX_REQUESTS };
 }
 
-function roomForBody({ headers, caller, routeOptions }: FastifyRequest): Claim[] {
+function roomForBody({ headers, routeOptions }: FastifyRequest): Claim {
   const declared = headers['transfer-encoding'] ? Infinity : Number(headers['content-length'] ?? 0);
   const amount = Math.min(
     declared,
     LARGEST[routeOptions.config.endpoint?.upload ? 'upload' : 'json'],
   );
-  if (amount === 0) return [];
-  const size = amount <= SMALL_BODY ? 'small' : 'large';
-  return [
-    { pool: size, amount, limit: ROOM[size] },
-    { pool: `${size} ${caller?.companyId ?? 'signed out'}`, amount, limit: ROOM[size] / 2 },
+  const pool = amount <= SMALL_BODY ? 'small' : 'large';
+  return { pool, amount, limit: ROOM[pool] };
+}
+
+function shareOf({ pool, amount, limit }: Claim, holder: string, share: number): Claim {
+  return { pool: `${pool} ${holder}`, amount, limit: limit * share };
+}
+
+/** No company, account or address may take the room of all the others. */
+function claimsOfCaller(request: FastifyRequest): Claim[] {
+  const { caller } = request;
+  const sender = caller ? accountOf(caller) : request.ip;
+  const [turn, body] = [turnOf(request), roomForBody(request)];
+  const claims = [
+    shareOf(turn, sender, SHARE.sender),
+    body,
+    shareOf(body, sender, SHARE.sender),
+    shareOf(body, caller?.companyId ?? 'signed out', SHARE.company),
   ];
+  if (caller) claims.push(shareOf(turn, caller.companyId, SHARE.company));
+  return claims.filter(({ amount }) => amount > 0);
 }
 
 /** Answers 503 to a request that there is no room for, before its body is read. */
@@ -74,10 +91,10 @@ export function shedOverload(server: FastifyInstance): void {
   server.decorateRequest('claims', null);
   server.addHook('onRequest', (request, _reply, done) => {
     request.claims = [];
-    done(take(request, turnOf(request)));
+    done(take(request, [turnOf(request)]));
   });
   server.addHook('preParsing', (request, _reply, _body, done) => {
-    done(take(request, roomForBody(request)));
+    done(take(request, claimsOfCaller(request)));
   });
   server.addHook('onSend', (request, _reply, _answer, done) => {
     release(request);
