@@ -6,13 +6,14 @@ import { messageText, type MessageCode } from '@paband/core/messages/catalog';
 import type { Instant } from '@paband/core/time/dates';
 import { cannedAnswers, type Overrides } from './answers';
 
-export const FAULTS = ['delay', 'timeout', 'drop', '401', '403', '422'] as const;
+export const FAULTS = ['delay', 'timeout', 'drop', '401', '403', '422', '503'] as const;
 
 const REFUSALS = {
   401: 'signed_out',
   403: 'forbidden',
   404: 'not_found',
   422: 'invalid_input',
+  503: 'overloaded',
 } satisfies Record<number, MessageCode>;
 
 /** Read anew for each request, so a test may change them while it runs. */
@@ -58,6 +59,7 @@ function refuse(response: ServerResponse, status: `${keyof typeof REFUSALS}`, bo
   const [field] = Object.keys(body);
   const errors =
     status === '422' && field ? { [field]: messageText('invalid_value', 'en') } : undefined;
+  if (status === '503') response.setHeader('retry-after', 30);
   response.writeHead(Number(status), { 'content-type': 'application/problem+json' });
   response.end(
     JSON.stringify({ status: Number(status), code, detail: messageText(code, 'en'), errors }),

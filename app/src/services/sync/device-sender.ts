@@ -8,6 +8,7 @@ import { deviceQueue, isSignedIn } from '../queue/device-queue';
 import { exclusive } from '../storage/exclusive';
 import { takeStamp } from '../uptime/stamp';
 import type { Clocks } from './clocks';
+import { heedingRetryAfter } from './retry-after';
 import type { Sender, Transport } from './sender';
 
 export const deviceClocks: Clocks = { now: () => Date.now(), takeStamp };
@@ -19,7 +20,7 @@ export async function callAs<E extends Endpoint>(
   input?: () => ApiInput<E>,
 ): Promise<ApiAnswer<E>> {
   if (!isSignedIn(owner)) throw unanswered('signed_out');
-  return callApi(endpoint, input);
+  return heedingRetryAfter(owner, deviceClocks, () => callApi(endpoint, input));
 }
 
 export type CallServer = <E extends Endpoint>(

@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@paband/core/time/dates';
+import { pauseAskedBy } from './retry-after';
 import type { Round } from './sender';
 
 const FIRST_PAUSE = 4 * SECOND;
@@ -28,7 +29,7 @@ export function scheduleRounds(send: () => Promise<Round>, random: () => number)
     clearTimeout(timer);
     if (round && (round.settled > 0 || round.waiting === 0)) fruitlessRounds = 0;
     if (stopped || round?.waiting === 0) return;
-    const retryAfterMs = round?.failure?.retryAfterMs ?? 0;
+    const retryAfterMs = pauseAskedBy(round?.failure);
     toldToWait = retryAfterMs > 0;
     timer = setTimeout(resume, retryAfterMs + backOff(fruitlessRounds++, random));
   }
