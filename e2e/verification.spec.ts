@@ -120,8 +120,9 @@ test('when the signal drops between attempts, the punch waits with its latest ph
     .toMatchObject([{ syncState: 'synced', verifyResult: 'passed' }]);
 });
 
-test('enrollment needs consent and three photos of one person, and points out a double', async ({
+test('enrollment needs consent and three good photos of one person, and points out a double', async ({
   page,
+  context,
   camera,
   company,
 }) => {
@@ -135,10 +136,16 @@ test('enrollment needs consent and three photos of one person, and points out a 
   await inspect(page, 'enroll-consent');
   await page.getByRole('checkbox').click();
   await press(page, 'Open the camera');
+  await press(page, 'Take photo');
+  await expect(shown(page, 'No face found')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Photo 1 of 3' })).toBeVisible();
+  await inspect(page, 'enroll-retake');
   await takePhoto(page, camera, photos[3]);
   await inspect(page, 'enroll-camera');
   await takePhoto(page, camera, strangerPhotos()[0]);
+  await context.setOffline(true);
   await takePhoto(page, camera, photos[4]);
+  await context.setOffline(false);
   await press(page, 'Save enrollment');
   await expect(shown(page, 'Does not match the others')).toHaveCount(1);
   await inspect(page, 'enroll-refused');

@@ -1,5 +1,5 @@
 import { object, type InferType } from 'yup';
-import { BIOMETRIC_KINDS } from '../attendance/vocabulary';
+import { BIOMETRIC_KINDS, SAMPLE_HINTS } from '../attendance/vocabulary';
 import { oneOf } from '../input/fields';
 import { ADMINS, endpoint, PEOPLE } from './endpoint';
 import { byId, choice, int, listOf, pageOf, str } from './shapes';
@@ -24,6 +24,8 @@ export type Enrollment = InferType<typeof enrollmentShape>;
 
 const byEmployeeAndKind = byId.shape({ kind: oneOf(BIOMETRIC_KINDS).required() });
 
+const consent = '"true" once the employee has agreed';
+
 export const listEnrollments = endpoint({
   method: 'GET',
   path: '/employees/:id/enrollments',
@@ -39,9 +41,19 @@ export const enroll = endpoint({
   summary: 'Enroll a face or voice. A 422 `enrollment_failed` has `hints`, one for each sample',
   allow: ADMINS,
   params: byEmployeeAndKind,
-  upload: { consent: '"true" once the employee has agreed', sample: 'Three files of this name' },
+  upload: { consent, sample: 'Three files of this name' },
   response: enrollmentShape,
   creates: true,
+});
+
+export const checkEnrollmentSample = endpoint({
+  method: 'POST',
+  path: '/employees/:id/enrollments/:kind/check',
+  summary: 'Whether one sample is good enough to enroll. Nothing is stored',
+  allow: ADMINS,
+  params: byEmployeeAndKind,
+  upload: { consent, sample: 'One file' },
+  response: object({ hint: choice(SAMPLE_HINTS).nullable() }),
 });
 
 export const deleteEnrollment = endpoint({

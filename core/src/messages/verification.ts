@@ -9,6 +9,10 @@ export const verificationMessages = {
     en: 'Enrollment needs exactly three photos or recordings.',
     ur: 'اندراج کے لیے پوری تین تصویریں یا ریکارڈنگز درکار ہیں۔',
   },
+  one_sample: {
+    en: 'Send one photo or recording.',
+    ur: 'ایک تصویر یا ریکارڈنگ بھیجیں۔',
+  },
   enrollment_failed: {
     en: 'Please take these again. {{faults}}',
     ur: 'براہِ کرم یہ دوبارہ لیں۔ {{faults}}',

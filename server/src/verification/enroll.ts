@@ -28,9 +28,7 @@ async function readSamples(request: FastifyRequest): Promise<Buffer[]> {
   const consent = fields.get('consent');
   const given = typeof consent === 'string' ? consent.trim().toLowerCase() === 'true' : consent;
   if (given !== true) throw invalidField('consent', 'consent_required');
-  const samples = files.filter(({ field }) => field === 'sample').map(({ bytes }) => bytes);
-  if (samples.length !== ENROLLMENT_SAMPLES) throw invalidField('sample', 'three_samples');
-  return samples;
+  return files.filter(({ field }) => field === 'sample').map(({ bytes }) => bytes);
 }
 
 function enrollmentFailed(hints: (SampleHint | null)[], language: Language): Problem {
@@ -44,18 +42,20 @@ function enrollmentFailed(hints: (SampleHint | null)[], language: Language): Pro
   });
 }
 
-async function learn(
-  { services, language }: Visit,
-  kind: BiometricKind,
-  samples: Buffer[],
-): Promise<Enrolled & { ok: true }> {
-  const made = await services.matchers[kind].enroll(samples).catch((err: unknown) => {
+function learn({ services }: Visit, kind: BiometricKind, samples: Buffer[]): Promise<Enrolled> {
+  return services.matchers[kind].enroll(samples).catch((err: unknown) => {
     if (err instanceof SampleRefused) throw new Problem(413, 'sample_too_large');
     services.log.warn({ err, kind }, 'An enrollment could not be checked');
     throw new Problem(503, 'overloaded', { retryAfterSeconds: 5 });
   });
-  if (!made.ok) throw enrollmentFailed(made.hints, language);
-  return made;
+}
+
+/** Why enrollment would turn this one sample down, so that it is retaken on the spot. */
+export async function faultInSample(visit: Visit, kind: BiometricKind): Promise<SampleHint | null> {
+  const samples = await readSamples(visit.request);
+  if (samples.length !== 1) throw invalidField('sample', 'one_sample');
+  const made = await learn(visit, kind, samples);
+  return made.ok ? null : made.hints[0]!;
 }
 
 async function saveEnrollment(
@@ -87,7 +87,10 @@ export async function enrollEmployee(
 ): Promise<EnrollmentRow> {
   const { services, db, caller, now } = visit;
   const samples = await readSamples(visit.request);
-  const { template, keep } = await learn(visit, kind, samples);
+  if (samples.length !== ENROLLMENT_SAMPLES) throw invalidField('sample', 'three_samples');
+  const made = await learn(visit, kind, samples);
+  if (!made.ok) throw enrollmentFailed(made.hints, visit.language);
+  const { template, keep } = made;
   // Voices are alike too often for such a warning to mean anything.
   const doubles = kind === 'face' ? await findDoubles(services, db, employeeId, template) : [];
 

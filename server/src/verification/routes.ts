@@ -1,4 +1,5 @@
 import {
+  checkEnrollmentSample,
   deleteEnrollment,
   enroll,
   getEnrollmentPhoto,
@@ -6,7 +7,7 @@ import {
 } from '@paband/core/api/enrollments';
 import { employeeInReach } from '../access/reach';
 import { route, type Route } from '../http/route';
-import { enrollEmployee } from './enroll';
+import { enrollEmployee, faultInSample } from './enroll';
 import {
   enrollmentPhotoRef,
   enrollmentsOf,
@@ -24,6 +25,11 @@ export const verificationRoutes: Route[] = [
   route(enroll, async call => {
     const { id } = await employeeInReach(call, call.params.id, 'private');
     return presentEnrollment(call, await enrollEmployee(call, id, call.params.kind));
+  }),
+
+  route(checkEnrollmentSample, async call => {
+    await employeeInReach(call, call.params.id, 'private');
+    return { hint: await faultInSample(call, call.params.kind) };
   }),
 
   route(deleteEnrollment, async call => {

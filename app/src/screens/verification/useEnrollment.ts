@@ -1,12 +1,19 @@
-import { enroll, ENROLLMENT_SAMPLES, type Enrollment } from '@paband/core/api/enrollments';
+import {
+  checkEnrollmentSample,
+  enroll,
+  ENROLLMENT_SAMPLES,
+  type Enrollment,
+} from '@paband/core/api/enrollments';
 import type { BiometricKind, SampleHint } from '@paband/core/attendance/vocabulary';
-import { MINUTE } from '@paband/core/time/dates';
+import { MINUTE, SECOND } from '@paband/core/time/dates';
 import { useState } from 'react';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { ApiError } from '../../services/api/api-error';
-import type { Sample } from '../../services/files/types';
+import { callApi } from '../../services/api/client';
+import type { FormPart, Sample } from '../../services/files/types';
 
 const UPLOAD_TIME = 2 * MINUTE;
+const CHECK_TIME = 6 * SECOND;
 
 export interface Slot {
   sample?: Sample;
@@ -19,7 +26,7 @@ interface Enrolling {
   /** The slot that the camera or microphone is open for. */
   taking: number | null;
   setTaking: (index: number | null) => void;
-  keep: (sample: Sample) => void;
+  keep: (sample: Sample) => Promise<void>;
   send: () => void;
   sending: boolean;
   failure: Error | null;
@@ -29,6 +36,19 @@ interface Enrolling {
 function hintsIn(error: Error | null): (SampleHint | null)[] | undefined {
   const refused = error instanceof ApiError && error.code === 'enrollment_failed';
   return refused ? (error.problem.hints as (SampleHint | null)[]) : undefined;
+}
+
+function formOf(samples: Sample[]): FormPart[] {
+  return [['consent', 'true'], ...samples.map(sample => ['sample', sample] as const)];
+}
+
+/** A poor signal must not hold up the camera, and saving checks every sample again. */
+function earlyHint(id: string, kind: BiometricKind, sample: Sample): Promise<SampleHint | null> {
+  const request = { params: { id, kind }, form: formOf([sample]), timeoutMs: CHECK_TIME };
+  return callApi(checkEnrollmentSample, request).then(
+    ({ hint }) => hint,
+    () => null,
+  );
 }
 
 export function needsTaking({ sample, hint }: Slot): boolean {
@@ -42,11 +62,14 @@ export function useEnrollment(id: string, kind: BiometricKind): Enrolling {
   const [taking, setTaking] = useState<number | null>(null);
   const { mutate, isPending, error, data } = useApiMutation(enroll);
 
-  function keep(sample: Sample): void {
+  async function keep(sample: Sample): Promise<void> {
     const filled = slots.map((slot, index) => (index === taking ? { sample } : slot));
-    const next = filled.findIndex(needsTaking);
+    const next = filled.some(needsTaking) ? filled.findIndex(needsTaking) : null;
     setSlots(filled);
-    setTaking(next < 0 ? null : next);
+    const hint = await earlyHint(id, kind, sample);
+    // By now the camera may have been closed, or opened for another slot.
+    if (hint) setSlots(now => now.map(slot => (slot.sample === sample ? { sample, hint } : slot)));
+    else setTaking(now => (now === taking ? next : now));
   }
 
   function markRefused(refusal: Error): void {
@@ -55,11 +78,8 @@ export function useEnrollment(id: string, kind: BiometricKind): Enrolling {
   }
 
   function send(): void {
-    const samples = slots.flatMap(({ sample }) => (sample ? [['sample', sample] as const] : []));
-    mutate(
-      { params: { id, kind }, form: [['consent', 'true'], ...samples], timeoutMs: UPLOAD_TIME },
-      { onError: markRefused },
-    );
+    const form = formOf(slots.flatMap(({ sample }) => sample ?? []));
+    mutate({ params: { id, kind }, form, timeoutMs: UPLOAD_TIME }, { onError: markRefused });
   }
 
   const failure = hintsIn(error) ? null : error;

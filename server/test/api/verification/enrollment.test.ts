@@ -1,5 +1,6 @@
 import { deactivateEmployee, getEmployee } from '@paband/core/api/employees';
 import {
+  checkEnrollmentSample,
   deleteEnrollment,
   enroll,
   getEnrollmentPhoto,
@@ -65,6 +66,23 @@ test('needs consent and exactly three samples', async () => {
     expect(reply).toMatchObject({ status: 422, body: { errors: { [field]: expect.any(String) } } });
   }
   expect(filesOnDisk(server, worker.companyId)).toEqual([]);
+});
+
+test('checks one sample ahead of enrollment, with consent, and stores nothing', async () => {
+  const { admin, worker } = await workplace(server);
+  const check = (...samples: Buffer[]) =>
+    admin.send(checkEnrollmentSample, enrollInput(worker.id, 'face', samples));
+  expect((await check(scriptedSample())).body).toEqual({ hint: null });
+  expect((await check(scriptedSample({ hint: 'too_dark' }))).body).toEqual({ hint: 'too_dark' });
+  expect((await check(scriptedSample({ refuse: true }))).status).toBe(413);
+  expect((await check()).status).toBe(422);
+  expect((await check(...threeSamples())).status).toBe(422);
+
+  const { params, form } = enrollInput(worker.id, 'face', [scriptedSample()]);
+  const unasked = await admin.send(checkEnrollmentSample, { params, form: form.slice(1) });
+  expect(unasked.body.errors).toHaveProperty('consent');
+  expect(filesOnDisk(server, worker.companyId)).toEqual([]);
+  expect((await admin.call(listEnrollments, { params })).items).toEqual([]);
 });
 
 test('keeps the old enrollment when a new one fails, and says why it failed', async () => {
