@@ -13,7 +13,10 @@ const EXPECTED: Landmarks = [
   { x: 70.73, y: 92.2 },
 ];
 
-/** The crop that, by least squares, brings the landmarks closest to their expected places. */
+/**
+ * The crop that, by least squares, brings the landmarks closest to their expected places. The error
+ * is measured in the crop: measured in the picture, it would zoom in on a turned head.
+ */
 export function alignedView(landmarks: Landmarks): View {
   const expectedCentre = centroid(EXPECTED);
   const foundCentre = centroid(landmarks);
@@ -25,10 +28,10 @@ export function alignedView(landmarks: Landmarks): View {
     const to = offset(foundCentre, found);
     along += from.x * to.x + from.y * to.y;
     across += from.x * to.y - from.y * to.x;
-    spread += from.x ** 2 + from.y ** 2;
+    spread += to.x ** 2 + to.y ** 2;
   }
   const size = { width: ALIGNED_SIDE, height: ALIGNED_SIDE };
-  const fit = { scale: Math.hypot(along, across) / spread, angle: Math.atan2(across, along) };
+  const fit = { scale: spread / Math.hypot(along, across), angle: Math.atan2(across, along) };
   const centre = stepFrom(foundCentre, offset(expectedCentre, middleOf(size)), fit);
   return { ...size, ...fit, centre };
 }
