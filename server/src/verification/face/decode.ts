@@ -1,9 +1,11 @@
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 import { SampleRefused, type KeptSample } from '../matcher';
 import type { Picture } from './sampling';
 
 const MAX_BYTES = 10 * 1024 * 1024;
 const MAX_PIXELS = 50_000_000;
+// A progressive JPEG or interlaced PNG is unpacked whole, at up to 8 bytes a pixel, before it shrinks.
+const MAX_PROGRESSIVE_PIXELS = 16_000_000;
 const LONGEST_SIDE = 640;
 
 // Uploads never reach the parsers of other formats, SVG's among them.
@@ -17,17 +19,18 @@ sharp.cache(false);
 /** Reads no more than the header. A file without one is left for `decodePhoto` to turn down. */
 export async function refuseOversized(photo: Uint8Array): Promise<void> {
   if (photo.length > MAX_BYTES) throw new SampleRefused('The photo is larger than 10 MB');
-  if ((await declaredPixels(photo)) > MAX_PIXELS) {
-    throw new SampleRefused('The photo has more than 50 megapixels');
+  const header = await headerOf(photo);
+  const limit = header?.isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_PIXELS;
+  if (header && header.width * header.height > limit) {
+    throw new SampleRefused(`The photo has more than ${limit / 1_000_000} megapixels`);
   }
 }
 
-async function declaredPixels(photo: Uint8Array): Promise<number> {
+async function headerOf(photo: Uint8Array): Promise<Metadata | null> {
   try {
-    const { width, height } = await sharp(photo, { limitInputPixels: false }).metadata();
-    return width * height;
+    return await sharp(photo, { limitInputPixels: false }).metadata();
   } catch {
-    return 0;
+    return null;
   }
 }
 

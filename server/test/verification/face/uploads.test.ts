@@ -43,6 +43,8 @@ test.each([
   ['10 MB', () => new Uint8Array(10 * 1024 * 1024 + 1)],
   ['50 megapixels', () => jpegClaiming(10_000, 5001)],
   ['50 megapixels', () => jpegClaiming(65_000, 65_000)],
+  ['16 megapixels', () => wall(4001, 4000).jpeg({ progressive: true }).toBuffer()],
+  ['16 megapixels', () => wall(4001, 4000).png({ progressive: true }).toBuffer()],
 ])('refuses a photo over %s', async (limit, make) => {
   const photo = await make();
   await expect(match(photo)).rejects.toThrow(limit);
