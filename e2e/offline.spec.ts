@@ -124,6 +124,33 @@ test('punches outlast an expired sign-in, and the next person neither sees nor s
   expect(await storedPunches(company, colleague)).toEqual([]);
 });
 
+test('a second tab is signed out and in along with the first, and its punch is stored once', async ({
+  page,
+  context,
+  company,
+}) => {
+  const worker = await hire(company);
+  await signInAs(page, worker);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  const second = await context.newPage();
+  await second.goto('/app/');
+  await expectState(second, 'Out');
+  await context.setOffline(true);
+  await press(second, 'Clock in');
+  await expect(pill(second)).toBeVisible();
+
+  await page.goto('/app/profile');
+  await press(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(second.getByRole('heading', { name: 'Welcome to Paband' })).toBeVisible();
+
+  await context.setOffline(false);
+  await submitSignIn(page, worker);
+  await expectState(second, 'In');
+  await expect(pill(second)).toBeHidden();
+  expect(await storedPunches(company, worker)).toMatchObject([{ syncState: 'synced' }]);
+});
+
 test('a Wi-Fi login page, a failing server and a lost reply drop nothing and double nothing', async ({
   page,
   context,

@@ -23,7 +23,7 @@ const sinceStart = () => sleptMs + performance.now();
 globalThis.FormData = class extends FormData {
   append(name, value) {
     if (typeof value === 'string') return super.append(name, value);
-    const bytes = toByteArray(phone.files.get(value.uri.replace('file://', '')));
+    const bytes = toByteArray(value.uri.split(',')[1]);
     super.append(name, new Blob([bytes], { type: value.type }));
   }
 };
@@ -73,10 +73,15 @@ export async function until<Result>(check: () => Result): Promise<Result> {
 
 export const wind = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-/** Every clock moves on, but no timer runs until the last ten seconds. */
+/** Every clock moves on, but the timers stand still. */
+export function doze(ms: number) {
+  sleptMs += ms;
+  jest.setSystemTime(Date.now() + ms);
+}
+
+/** Timers run for the last ten seconds. */
 export function sleepFor(ms: number) {
-  sleptMs += ms - 10_000;
-  jest.setSystemTime(Date.now() + ms - 10_000);
+  doze(ms - 10_000);
   return wind(10_000);
 }
 

@@ -1,6 +1,14 @@
 import { kindsNeeded } from '@paband/core/attendance/verification';
 import type { VerifyMode } from '@paband/core/attendance/vocabulary';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 
 import { msLeftForSamples, type PunchOutcome } from '../../services/punching/submit-punch';
 import { type SampleRequest, VerifiedPunch } from '../../services/punching/verified-punch';
@@ -8,7 +16,13 @@ import type { PunchDraft } from '../../services/queue/entries';
 import { FaceCapture } from './FaceCapture';
 import { VoiceCapture } from './VoiceCapture';
 
+export interface CaptureHandle {
+  /** Does what its Cancel button does. */
+  cancel: () => void;
+}
+
 interface Props {
+  ref?: Ref<CaptureHandle>;
   /** Read once: mount it anew for each punch. */
   draft: PunchDraft;
   verify: Exclude<VerifyMode, 'none'>;
@@ -18,7 +32,7 @@ interface Props {
 }
 
 /** Takes a punch's samples, queues and sends it, and asks again after a mismatch. Fills its parent. */
-export function PunchCapture({ draft, verify, title, onDone }: Props): ReactElement {
+export function PunchCapture({ ref, draft, verify, title, onDone }: Props): ReactElement {
   const [punch] = useState(() => new VerifiedPunch(draft, kindsNeeded(verify)));
   const [request, setRequest] = useState<SampleRequest>({
     status: 'sample',
@@ -32,6 +46,9 @@ export function PunchCapture({ draft, verify, title, onDone }: Props): ReactElem
     done.current = true;
     onDone(step);
   }
+
+  const cancel = (): void => void punch.leave('cancelled').then(follow);
+  useImperativeHandle(ref, () => ({ cancel }));
 
   const startTimer = useEffectEvent(() =>
     setTimeout(() => void punch.leave('expired').then(follow), msLeftForSamples(draft)),
@@ -52,7 +69,7 @@ export function PunchCapture({ draft, verify, title, onDone }: Props): ReactElem
       hint={request.hint}
       attemptsLeft={request.attemptsLeft}
       onCapture={sample => punch.take(request.kind, sample).then(follow)}
-      onCancel={() => void punch.leave('cancelled').then(follow)}
+      onCancel={cancel}
     />
   );
 }

@@ -1,5 +1,7 @@
 import type { Punch } from '@paband/core/api/punches';
+import { isFromResetClock } from '@paband/core/attendance/review';
 import type { PunchType } from '@paband/core/attendance/vocabulary';
+import { toIso } from '@paband/core/time/dates';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,6 +17,7 @@ import { Text } from '../../components/texts/Text';
 import { errorText, inWords } from '../../i18n/error-text';
 import { formatDateTimeAt } from '../../i18n/format';
 import { ApiError } from '../../services/api/api-error';
+import { trueTimeOf } from '../../services/punching/punch-flow';
 import { deviceQueue } from '../../services/queue/device-queue';
 import type { CorrectionEntry, QueueEntry } from '../../services/queue/entries';
 import { syncNow, useSyncStatus } from '../../services/sync/device-sync';
@@ -63,8 +66,19 @@ function WaitingItem({ entry }: { entry: QueueEntry }): ReactElement {
   const { punch, trouble, result, name } = entry;
   const ownTrouble = trouble && trouble !== saidAbove;
   const why = ownTrouble ? inWords(trouble) : t(result ? 'pending.unchecked' : 'pending.unsent');
+  const at = result?.at ?? toIso(trueTimeOf(entry));
+  return <Item tone="warning" type={punch.type} at={at} why={name ? `${name} · ${why}` : why} />;
+}
+
+function RejectedItem({ punch }: { punch: Punch }): ReactElement {
+  const { t } = useTranslation('clock');
+  const { type, at, receivedAt, reason } = punch;
+  if (isFromResetClock(Date.parse(at), Date.parse(receivedAt)))
+    return <Item tone="danger" type={type} at={at} why={t('pending.wrongDate')} />;
   return (
-    <Item tone="warning" type={punch.type} at={punch.at} why={name ? `${name} · ${why}` : why} />
+    <Item tone="danger" type={type} at={at} why={rejectionText(reason)}>
+      <RescueButton punch={punch} />
+    </Item>
   );
 }
 
@@ -125,15 +139,7 @@ export function PendingList({ waiting, rejected, refused, unreadable }: Props): 
       {turnedDown > 0 && (
         <Section title={t('pending.rejected')}>
           {rejected.map(punch => (
-            <Item
-              key={punch.id}
-              tone="danger"
-              type={punch.type}
-              at={punch.at}
-              why={rejectionText(punch.reason)}
-            >
-              <RescueButton punch={punch} />
-            </Item>
+            <RejectedItem key={punch.id} punch={punch} />
           ))}
           {refused.map(entry => (
             <RefusedItem key={entry.id} {...entry} />

@@ -36,7 +36,8 @@ function renew(stale: Session): Promise<Session> {
     const body = { refreshToken: stored.refreshToken };
     const fresh = (await exchange(refreshSession, { body })) as Session;
     if (ownerOf(useSession.getState().session) !== ownerOf(stale)) throw unanswered('signed_out');
-    await saveSession(fresh);
+    // A full phone must still send its punches. The stored token works until its successor is used.
+    await saveSession(fresh).catch(() => undefined);
     return fresh;
   });
 }

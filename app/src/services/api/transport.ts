@@ -1,7 +1,7 @@
 import { pathWith, type Endpoint } from '@paband/core/api/endpoint';
 import { SECOND } from '@paband/core/time/dates';
 import axios, { AxiosError, isAxiosError, type AxiosResponse } from 'axios';
-import { withFormData } from '../files/form-data';
+import { toFormData } from '../files/form-data';
 import type { FormPart } from '../files/types';
 import { useSession } from '../session/session';
 import { ApiError, currentLanguage, unanswered, type ProblemBody } from './api-error';
@@ -75,7 +75,7 @@ export async function exchange(
         throw unanswered(error.code === AxiosError.ETIMEDOUT ? 'timed_out' : 'no_connection');
       });
 
-  if (form) return answerIn(endpoint, await withFormData(form, data => send(data)));
+  if (form) return answerIn(endpoint, await send(toFormData(form)));
   const response = await send(body, Boolean(endpoint.download));
   // Hermes cannot turn bytes into text, so a refused download is asked for again as JSON.
   return answerIn(endpoint, endpoint.download && isProblem(response) ? await send(body) : response);

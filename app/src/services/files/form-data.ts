@@ -1,21 +1,15 @@
-import { makeScratchFolder } from './scratch';
-import type { WithFormData } from './types';
+import { imageSource } from './image-source';
+import type { ToFormData } from './types';
 
-export const withFormData: WithFormData = async (parts, send) => {
-  const folder = await makeScratchFolder();
-  try {
-    const form = new FormData();
-    for (const [index, [field, value]] of parts.entries()) {
-      if (typeof value === 'string') {
-        form.append(field, value);
-        continue;
-      }
-      const uri = await folder.write(String(index), value.bytes);
-      // React Native's FormData takes a file's URI where a browser's takes a Blob.
-      form.append(field, { uri, name: field, type: value.mediaType } as unknown as Blob);
+export const toFormData: ToFormData = parts => {
+  const form = new FormData();
+  for (const [name, value] of parts) {
+    if (typeof value === 'string') form.append(name, value);
+    else {
+      // React Native takes a URI where a browser takes a Blob. A full phone could write no file.
+      const file = { ...imageSource(value), name, type: value.mediaType };
+      form.append(name, file as unknown as Blob);
     }
-    return await send(form);
-  } finally {
-    await folder.remove();
   }
+  return form;
 };

@@ -1,11 +1,11 @@
 import { toBlob } from './to-blob';
-import type { WithFormData } from './types';
+import type { ToFormData } from './types';
 
-export const withFormData: WithFormData = (parts, send) => {
+export const toFormData: ToFormData = parts => {
   const form = new FormData();
   for (const [field, value] of parts) {
     if (typeof value === 'string') form.append(field, value);
     else form.append(field, toBlob(value), field);
   }
-  return send(form);
+  return form;
 };

@@ -6,11 +6,8 @@ export interface Sample {
 
 export type FormPart = readonly [field: string, value: string | Sample];
 
-/** Builds a multipart body with the parts in order. It is good only until `send` settles. */
-export type WithFormData = <Result>(
-  parts: readonly FormPart[],
-  send: (form: FormData) => Promise<Result>,
-) => Promise<Result>;
+/** Builds a multipart body with the parts in order. */
+export type ToFormData = (parts: readonly FormPart[]) => FormData;
 
 export interface Files {
   /** Opens the share sheet on a phone, and downloads in a browser. */

@@ -26,7 +26,7 @@ function isInSequence({ syncState, reason }: Undated): boolean {
 }
 
 function asPunch(saved: SavedFacts, { punch, stamp, result }: PunchEntry): Undated {
-  const { employee } = saved.facts;
+  const { employee, serverTime } = saved.facts;
   const at = result?.at ?? toIso(trueTime(saved, Date.parse(punch.at), stamp));
   return {
     id: punch.id,
@@ -35,7 +35,7 @@ function asPunch(saved: SavedFacts, { punch, stamp, result }: PunchEntry): Undat
     type: punch.type,
     at,
     deviceAt: null,
-    receivedAt: at,
+    receivedAt: toIso(Math.max(Date.parse(at), Date.parse(serverTime))),
     pinnedDay: null,
     source: 'phone',
     platform: punch.platform ?? null,

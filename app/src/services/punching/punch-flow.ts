@@ -5,6 +5,7 @@ import { SECOND, type Instant } from '@paband/core/time/dates';
 import { create } from 'zustand';
 import { device } from '../device/device';
 import { takeFreshFix } from '../location/fresh-fix';
+import type { Fix, FixOutcome } from '../location/types';
 import { currentOwner, useQueue } from '../queue/device-queue';
 import type { PunchDraft } from '../queue/entries';
 import { ownerOf, useSession } from '../session/session';
@@ -16,7 +17,7 @@ import { WAIT_FOR_ANSWER, waitAtMost } from './patience';
 import { canPunch, standingOf } from './standing';
 import type { CorrectionRequest } from './submit-correction';
 import { draftPunch, msLeftForSamples, submitPunch, type PunchOutcome } from './submit-punch';
-import { trueTime } from './true-time';
+import { isClockRight, trueTime } from './true-time';
 
 /** Offline a punch is saved between the two halves of a double tap, whose second would undo it. */
 const DEAF_AFTER_PUNCH = 2 * SECOND;
@@ -112,6 +113,18 @@ function isInSequence(record: OwnRecord, type: PunchType): boolean {
   return canPunch(standingOf(record, trueNow(), usePunchFlow.getState().saidInAt), type);
 }
 
+/** Timers stop in a pocket, so a tap made at home could otherwise get its fix at work. */
+async function locate(tap: PunchDraft): Promise<FixOutcome> {
+  const outcome = await takeFreshFix();
+  return msLeftForSamples(tap) > 0 ? outcome : { problem: 'timed_out' };
+}
+
+function withFindings({ punch, stamp }: PunchDraft, fix: Fix | undefined): PunchDraft {
+  const { saved } = useQueue.getState();
+  const clockChecked = !!saved && isClockRight(saved, Date.parse(punch.at), stamp);
+  return { punch: { ...punch, ...fix, clockChecked }, stamp };
+}
+
 async function attempt(record: OwnRecord, type: PunchType, retried: boolean): Promise<void> {
   const tap = draftPunch(type);
   const isCurrent = enter({ name: 'locating', draft: tap });
@@ -120,17 +133,14 @@ async function attempt(record: OwnRecord, type: PunchType, retried: boolean): Pr
   if (reason) return void enter({ name: 'stopped', draft: tap, obstacle: { reason } });
 
   // People tap as the app opens, before it has heard of their punch at the kiosk.
-  const [located] = await Promise.all([
-    takeFreshFix(),
-    waitAtMost(WAIT_FOR_ANSWER, refreshEnded()),
-  ]);
+  const [located] = await Promise.all([locate(tap), waitAtMost(WAIT_FOR_ANSWER, refreshEnded())]);
   if (!isCurrent()) return;
   if (!isInSequence(currentRecord() ?? record, type)) {
     enter({ name: 'outdated' });
     return abandonPunch();
   }
 
-  const draft = { ...tap, punch: { ...tap.punch, ...located.fix } };
+  const draft = withFindings(tap, located.fix);
   const judge = (facts: OwnRecord): Obstacle | null => placeObstacle(facts, located, retried);
   // After a time-out they have waited long enough.
   const obstacle =

@@ -1,15 +1,13 @@
 import type { Punch } from '@paband/core/api/punches';
 import { clockStatus, type ClockStatus } from '@paband/core/attendance/clock';
 import { replay } from '@paband/core/attendance/replay';
-import { isTurnedDown } from '@paband/core/attendance/review';
+import { isTurnedDown, REJECTED_SHOWN_FOR } from '@paband/core/attendance/review';
 import { stateAfter, typesAllowed, type TimedPunch } from '@paband/core/attendance/sequence';
 import { hasLapsed, type Stint } from '@paband/core/attendance/stints';
 import type { ClockState, PunchType } from '@paband/core/attendance/vocabulary';
 import { lapseInstant, shiftClaiming } from '@paband/core/attendance/work-day';
-import { DAY, type Instant } from '@paband/core/time/dates';
+import type { Instant } from '@paband/core/time/dates';
 import type { OwnRecord } from './own-record';
-
-const REJECTED_SHOWN_FOR = 7 * DAY;
 
 export interface Standing extends ClockStatus {
   /** The state by punches alone. `state` also takes the person's word, as `restsOn` says. */

@@ -21,6 +21,12 @@ export function trueTime(saved: Contact, deviceTime: Instant, stamp: UptimeStamp
   return clocksDisagree(serverTime, deviceTime) ? serverTime : deviceTime;
 }
 
+/** False also when the device cannot tell, as after a restart. */
+export function isClockRight(saved: Contact, deviceTime: Instant, stamp: UptimeStamp): boolean {
+  const serverTime = serverTimeAt(saved, stamp);
+  return serverTime !== undefined && !clocksDisagree(serverTime, deviceTime);
+}
+
 export function isClockWrong(saved: Contact, deviceTime: Instant, stamp: UptimeStamp): boolean {
   const serverTime = serverTimeAt(saved, stamp);
   if (serverTime !== undefined) return clocksDisagree(serverTime, deviceTime);

@@ -3,6 +3,7 @@ import type { Device } from '@paband/core/api/devices';
 import { create } from 'zustand';
 import { buildSettings } from '../config/build-settings';
 import { store } from '../storage/store';
+import { otherTabs } from './other-tabs';
 
 /** A person's sign-in has `user`, and a kiosk's has `device`. */
 export interface Session {
@@ -40,14 +41,19 @@ export async function restoreSession(): Promise<Session | null> {
   return session;
 }
 
+// Otherwise a tab that was left open would go on punching for someone who has signed out.
+otherTabs.listen(() => void restoreSession().catch(() => undefined));
+
 export async function saveSession(session: Session): Promise<void> {
   await store.write([[SESSION_KEY, JSON.stringify(session)]]);
   useSession.setState({ session, expired: false });
+  otherTabs.tell();
 }
 
 export async function endSession({ expired } = { expired: false }): Promise<void> {
   useSession.setState({ session: null, expired });
   await store.write([[SESSION_KEY, null]]);
+  otherTabs.tell();
 }
 
 export async function saveServerUrl(serverUrl: string): Promise<void> {

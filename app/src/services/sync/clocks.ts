@@ -1,7 +1,7 @@
 import type { Instant } from '@paband/core/time/dates';
 import type { PunchDraft } from '../queue/entries';
 import { ageAt } from '../uptime/age';
-import type { TakeStamp } from '../uptime/types';
+import type { TakeStamp, UptimeStamp } from '../uptime/types';
 
 export interface Clocks {
   /** The clock that the user can set. */
@@ -9,7 +9,20 @@ export interface Clocks {
   takeStamp: TakeStamp;
 }
 
+interface Reading {
+  deviceTime: Instant;
+  stamp: UptimeStamp;
+}
+
+export function readClocks({ now, takeStamp }: Clocks): Reading {
+  return { deviceTime: now(), stamp: takeStamp() };
+}
+
 /** For the device's own deadlines. A clock that was set back must not stretch one. */
-export function msSinceTap({ punch, stamp }: PunchDraft, { now, takeStamp }: Clocks): number {
-  return ageAt(stamp, takeStamp()) ?? Math.abs(now() - Date.parse(punch.at));
+export function msSince({ deviceTime, stamp }: Reading, { now, takeStamp }: Clocks): number {
+  return ageAt(stamp, takeStamp()) ?? Math.abs(now() - deviceTime);
+}
+
+export function msSinceTap({ punch, stamp }: PunchDraft, clocks: Clocks): number {
+  return msSince({ deviceTime: Date.parse(punch.at), stamp }, clocks);
 }

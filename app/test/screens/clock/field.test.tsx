@@ -1,5 +1,4 @@
-import { judgeTime } from '@paband/core/attendance/device-clock';
-import { DAY, HOUR, instantAt, localTime, MINUTE } from '@paband/core/time/dates';
+import { DAY, HOUR, instantAt, MINUTE } from '@paband/core/time/dates';
 import { screen } from '@testing-library/react-native';
 import { registerBackgroundSync } from '../../../src/services/sync/background-sync';
 import {
@@ -20,26 +19,7 @@ import {
   wind,
 } from '../../support/app-on-phone';
 import { cutPower, phone } from '../../support/native-mocks-phone';
-
-const SYNC = '/punches/sync';
-const WRONG_CLOCK = 'This device’s clock is wrong';
-
-const moveClock = (ms: number) => jest.setSystemTime(Date.now() + ms);
-
-async function punchOffline(button: string) {
-  setSignal(false);
-  await press(button);
-  await see(/Saved on this device/);
-  await arrivalAt(SYNC);
-}
-
-/** What the server's rule makes of the next punch to arrive. */
-async function judgedTime() {
-  const { body, at } = await arrivalAt(SYNC);
-  const [sent] = body.punches;
-  const verdict = judgeTime({ at: Date.parse(sent.at), ageMs: sent.ageMs }, at);
-  return { ...verdict, at: localTime(verdict.at) };
-}
+import { judgedTime, moveClock, punchOffline, SYNC, WRONG_CLOCK } from '../../support/punching';
 
 async function expectNoPunch() {
   await press('Cancel');
