@@ -10,7 +10,7 @@ import {
 } from '../../src/i18n/format';
 import { i18n } from '../../src/i18n/i18n';
 
-const visible = text => text.replace(/[\u200f\u2068\u2069]/g, '');
+const visible = text => text.replace(/[\u200f\u2068\u2069]/g, '').replaceAll('\u00a0', ' ');
 
 test.each([
   ['12:05 am', 'رات 12:05', () => formatTime('00:05')],

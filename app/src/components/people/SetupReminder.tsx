@@ -12,12 +12,12 @@ import { Icon } from '../icons/Icon';
 import { Row } from '../layout/Row';
 import { Text } from '../texts/Text';
 
-/** Leads back to the checklist once this screen's step is done, while others remain. */
-export function SetupReminder({ step }: { step: keyof SetupProgress }): ReactElement | null {
+/** Leads back to an unfinished checklist. On a step's own screen it waits until that is done. */
+export function SetupReminder({ step }: { step?: keyof SetupProgress }): ReactElement | null {
   const { t } = useTranslation('setup');
   const progress = useApiQuery(getSetup, {}, { enabled: useAudiences().includes('admin') }).data;
   const steps = Object.values(progress ?? {});
-  if (!progress?.[step] || steps.every(Boolean)) return null;
+  if ((step && !progress?.[step]) || steps.every(Boolean)) return null;
   const fraction = `${steps.filter(Boolean).length}/${steps.length}`;
   return (
     <Card quiet padding="none">

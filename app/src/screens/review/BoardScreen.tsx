@@ -18,6 +18,7 @@ import type { Glyph } from '../../components/icons/Icon';
 import { Grid } from '../../components/layout/Grid';
 import { Page } from '../../components/layout/Page';
 import { Section } from '../../components/layout/Section';
+import { SetupReminder } from '../../components/people/SetupReminder';
 import { PunchSheet } from '../../components/punches/PunchSheet';
 import { PunchTable } from '../../components/punches/PunchTable';
 import { useApiList } from '../../hooks/useApiList';
@@ -113,6 +114,7 @@ export function BoardScreen({
       actions={action}
       onRefresh={board.refetch}
     >
+      <SetupReminder />
       {(wide || filtering || filtered) && <BoardFilters filter={filter} today={today} />}
       <QueryView query={board}>
         {({ counts, items }) => (
