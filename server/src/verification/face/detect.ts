@@ -21,11 +21,11 @@ export async function detectFace(network: Network, picture: Picture): Promise<Bo
   return maxBy(faces, face => prominence(face, view.centre)) ?? null;
 }
 
-// People put their face in the camera's oval, so someone leaning in at the edge must not win by
-// being a little larger.
+// Someone leaning in at the edge must not win by being a little larger, nor someone far behind by
+// standing in the middle. So a face's size counts in full at the middle, and for nothing in a corner.
 function prominence(face: Box, middle: Point): number {
   const { x, y } = offset(middle, face.centre);
-  return area(face) - 2 * (x * x + y * y);
+  return face.height * (1 - Math.hypot(x, y) / Math.hypot(middle.x, middle.y));
 }
 
 function candidates(scores: Float32Array, corners: Float32Array, view: View): Candidate[] {

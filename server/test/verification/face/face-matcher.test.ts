@@ -57,6 +57,17 @@ describe.skipIf(lacksSharedData('faces'))('with real faces', () => {
     expect(await passes(tagged)).toBe(true);
   });
 
+  test.each([
+    ['PNG with alpha', () => sharp(worker(3)).ensureAlpha().png()],
+    ['16-bit PNG', () => sharp(worker(3)).toColourspace('rgb16').png()],
+    ['WebP', () => sharp(worker(3)).webp()],
+    ['grey JPEG', () => sharp(worker(3)).toColourspace('b-w')],
+    ['Display P3 JPEG', () => sharp(worker(3)).withIccProfile('p3')],
+    ['mirrored selfie', () => sharp(worker(3)).flop()],
+  ])('passes a %s', async (_, make) => {
+    expect(await passes(await make().toBuffer())).toBe(true);
+  });
+
   test.each([-25, 25])('passes a head tilted by %i degrees', async degrees => {
     expect(await passes(await sharp(worker(3)).rotate(degrees).toBuffer())).toBe(true);
   });
@@ -66,6 +77,15 @@ describe.skipIf(lacksSharedData('faces'))('with real faces', () => {
       scene({ photo: front, side: 400, left: 80 }, { photo: behind, side: 200, left: 440 });
     expect(await passes(await pair(worker(3), colleague(3)))).toBe(true);
     expect(await passes(await pair(colleague(3), worker(3)))).toBe(false);
+  });
+
+  test('judges a person who stands off-centre, not one in the middle behind them', async () => {
+    const head = sharp(worker(3)).extract({ left: 45, top: 45, width: 160, height: 160 });
+    const photo = await scene(
+      { photo: colleague(3), side: 150, left: 260 },
+      { photo: await head.toBuffer(), side: 260, left: 30 },
+    );
+    expect(await passes(photo)).toBe(true);
   });
 
   test('ignores a larger face at the edge', async () => {
