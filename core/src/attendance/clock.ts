@@ -41,7 +41,7 @@ export function clockStatus(
     allowed: typesAllowed(state),
     openStint,
     shift,
-    runningMin: workedMinutes(totalStints(counted, now), breakMin),
+    runningMin: workedMinutes(totalStints(counted, now), { ...shift.hours, breakMin }),
     lastPunch,
     lapsedStint: stints.filter(stint => hasLapsed(stint, now)).at(-1) ?? null,
   };

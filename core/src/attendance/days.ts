@@ -103,7 +103,7 @@ function summarize(
   const { date, shift, holiday, leavePaid } = entry;
   const totals = totalStints(stints, null);
   const dueMin = holiday ? 0 : shift.scheduledMin;
-  const workedMin = status === 'present' ? workedMinutes(totals, shift.hours.breakMin) : 0;
+  const workedMin = status === 'present' ? workedMinutes(totals, shift.hours) : 0;
   const firstIn = stints[0]?.inAt ?? null;
   return {
     date,

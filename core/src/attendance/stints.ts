@@ -1,4 +1,5 @@
-import { BREAK_DUE_AFTER_MIN } from '../schedules/hours';
+import { BREAK_DUE_AFTER_MIN, gapMinutes } from '../schedules/hours';
+import type { ShiftHours } from '../schedules/model';
 import { minuteNumber, type Instant, type LocalDate } from '../time/dates';
 
 /** From an accepted `in` to its `out`. */
@@ -51,9 +52,11 @@ export function totalStints(stints: readonly Stint[], openUntil: Instant | null)
   return totals;
 }
 
-export function workedMinutes(totals: StintTotals, scheduledBreakMin: number): number {
+export function workedMinutes(totals: StintTotals, hours: ShiftHours): number {
   const { clockedMin, punchedBreakMin, betweenMin } = totals;
+  // The scheduled minutes leave out both the gap and the break, so one cannot stand for the other.
+  const takenMin = Math.max(0, betweenMin - gapMinutes(hours));
   const automaticBreakMin =
-    clockedMin > BREAK_DUE_AFTER_MIN ? Math.max(0, scheduledBreakMin - betweenMin) : 0;
+    clockedMin > BREAK_DUE_AFTER_MIN ? Math.max(0, hours.breakMin - takenMin) : 0;
   return Math.max(0, clockedMin - (punchedBreakMin ?? automaticBreakMin));
 }

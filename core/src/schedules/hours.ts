@@ -7,7 +7,7 @@ export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 /** The unpaid break comes off only a day longer than this. */
 export const BREAK_DUE_AFTER_MIN = 300;
 
-export interface WeekdaySummary {
+interface WeekdaySummary {
   weekday: number;
   /** Null on a day off. */
   hours: ShiftHours | null;
@@ -33,8 +33,12 @@ export function endsNextDay({ start, end }: Pick<ShiftHours, 'start' | 'end'>): 
   return end <= start;
 }
 
+export function gapMinutes({ gap }: ShiftHours): number {
+  return gap ? minutesUntil(gap.start, gap.end) : 0;
+}
+
 function minutesOnDuty(hours: ShiftHours): number {
-  return spanMinutes(hours) - (hours.gap ? minutesUntil(hours.gap.start, hours.gap.end) : 0);
+  return spanMinutes(hours) - gapMinutes(hours);
 }
 
 /** The one or two stretches on duty, in minutes from the midnight before the start. */

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { boardGroups } from '@paband/core/attendance/board';
 import { summarizeDay, summarizeDays } from '@paband/core/attendance/days';
 import { replay } from '@paband/core/attendance/replay';
-import { addDays, isWithin, minuteNumber } from '@paband/core/time/dates';
+import { addDays, isWithin, localTime, MINUTE, minuteNumber } from '@paband/core/time/dates';
 import { anyCalendar, anyDate, anyPunches, SEEDED, WHOLE_RANGE } from '../support/arbitraries';
 import { AFTER_ALL_CASES, calendarOfCase, DAY_CASES } from '../support/cases';
 import { at, calendarOf, MORNINGS, NIGHTS, OFFICE, punch, punches } from '../support/workplace';
@@ -43,6 +43,19 @@ test('two ins at the same time count once', () => {
 test('an out that arrived first counts once its in is known', () => {
   expect(monday(['out 18:00']).status).toBe('absent');
   expect(monday(['out 18:00', 'in 09:00'])).toMatchObject({ status: 'present', workedMin: 480 });
+});
+
+test.each([
+  [['out 15:00', 'in 19:00'], 450, 0],
+  [['out 16:00', 'in 20:00'], 450, 0],
+  [['out 15:00', 'in 19:20'], 450, 0],
+  [['out 15:00', 'in 19:45'], 435, 0],
+  [['out 17:00', 'in 19:00'], 570, 120],
+])('a split shift’s gap is not its break: %j works %i min, %i over', (gone, workedMin, otMin) => {
+  const gap = { start: '15:00', end: '19:00' };
+  const calendar = calendarOf([{ ...OFFICE, start: '11:00', end: '23:00', breakMin: 30, gap }]);
+  const day = monday(['in 11:00', ...gone, 'out 23:00'], AFTER_ALL_CASES, calendar);
+  expect(day).toMatchObject({ workedMin, otMin });
 });
 
 test('a day is present and open until its in lapses', () => {
@@ -109,6 +122,27 @@ describe('the live board', () => {
     expect(boardGroups(monday([], now, { ...office, leaves }), now)).toEqual(['onLeave']);
     expect(boardGroups(monday([], now, { ...office, holidays: [MONDAY] }), now)).toEqual([]);
   });
+});
+
+test('any shift worked to the minute gives its scheduled minutes, and no overtime', () => {
+  const minutes = (min: number, max: number) => fc.integer({ min, max });
+  const stretch = minutes(61, 480);
+  const anyShift = fc.tuple(minutes(0, 1439), stretch, minutes(0, 280), stretch, minutes(0, 120));
+  fc.assert(
+    fc.property(anyShift, ([startMin, first, away, second, breakMin]) => {
+      const made = [0, first, first + away, first + away + second].map((offset, i) => ({
+        id: `p${i}`,
+        type: i % 2 === 0 ? ('in' as const) : ('out' as const),
+        at: at(`${MONDAY}T00:00`) + (startMin + offset) * MINUTE,
+      }));
+      const time = (i: number) => localTime(made[i]!.at);
+      const gap = away > 0 ? { start: time(1), end: time(2) } : null;
+      const calendar = calendarOf([{ ...OFFICE, start: time(0), end: time(3), breakMin, gap }]);
+      const day = summarizeDay(calendar, made, MONDAY, AFTER_ALL_CASES);
+      expect(day).toMatchObject({ workedMin: day.shift.scheduledMin, lateMin: 0, otMin: 0 });
+    }),
+    SEEDED,
+  );
 });
 
 describe('for any schedule and punches', () => {

@@ -3,14 +3,12 @@ import { BREAK_DUE_AFTER_MIN, endsNextDay, spanMinutes } from '@paband/core/sche
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/feedback/Banner';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { NumberField } from '../../../components/forms/NumberField';
 import { Toggle } from '../../../components/inputs/Toggle';
 import { Grid } from '../../../components/layout/Grid';
 import { Stack } from '../../../components/layout/Stack';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
-import { formatDuration } from '../../../i18n/format';
 
 interface Props {
   form: SchemaForm<ScheduleEdit>;
@@ -76,16 +74,6 @@ export function HoursFields({ form, at }: Props): ReactElement {
         unit={t('form.minutes')}
         hint={breakHint()}
       />
-      {gap && breakMin > 0 && (
-        <Banner
-          tone="warning"
-          message={t('form.breakAndGap', { duration: formatDuration(breakMin) })}
-          action={{
-            label: t('form.clearBreak'),
-            onPress: () => form.setValue(`${at}breakMin`, 0, { shouldDirty: true }),
-          }}
-        />
-      )}
     </Stack>
   );
 }
