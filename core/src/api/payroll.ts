@@ -70,6 +70,7 @@ export const WARNING_CODES = [
   'punch_in_review',
   'punch_pending',
   'day_to_check',
+  'joined_unpaid',
   'worked_unemployed',
   'phone_silent',
   'untracked_days',

@@ -1,5 +1,5 @@
 export const BASIS_DAYS = ['calendar', 'scheduled'] as const;
-export type BasisDays = (typeof BASIS_DAYS)[number];
+type BasisDays = (typeof BASIS_DAYS)[number];
 
 export const LATE_POLICIES = ['none', 'per_minute', 'three_lates_one_day'] as const;
 export type LatePolicy = (typeof LATE_POLICIES)[number];

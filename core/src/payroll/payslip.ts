@@ -1,8 +1,9 @@
 import Fraction from 'fraction.js';
 import type { DaySummary } from '../attendance/days';
-import type { WorkCalendar } from '../schedules/model';
+import { assignmentOn } from '../schedules/assignments';
+import type { ShiftSources, WorkCalendar } from '../schedules/model';
 import { isEmployedOn } from '../schedules/roster';
-import { shiftOnDayNumber } from '../schedules/shifts';
+import { defaultTrackedFrom, shiftOnDayNumber } from '../schedules/shifts';
 import { dayNumber } from '../time/dates';
 import type { Month } from '../time/months';
 import type {
@@ -49,7 +50,7 @@ export function computePayslip(input: PayslipInput): PayslipFigures {
   const { rule } = input;
   const { rateDays, paidDays } = countBasisDays(input);
   const dayRate = new Fraction(input.salaryPaisa, rateDays);
-  const tally = tallyDays(input.days);
+  const tally = tallyDays(input);
   const unpaidDays = tally.unpaidLeaveDays + (rule.absenceDeduct ? tally.absentDays : 0);
 
   const base = line('base', 1, dayTerms(paidDays, dayRate));
@@ -90,18 +91,39 @@ function countBasisDays({ month, rule, calendar, days }: PayslipInput): {
   const first = dayNumber(from);
   const last = dayNumber(to);
   const employed = days.filter(({ date }) => isEmployedOn(calendar, date));
-  let rostered = 0;
-  if (rule.basisDays === 'scheduled') {
-    for (let day = first; day <= last; day++)
-      if (shiftOnDayNumber(calendar, day).rostered) rostered++;
-  }
+  const rostered = rule.basisDays === 'scheduled' ? countRostered(calendar, first, last) : 0;
   // With no rostered day there is nothing to divide by, and the salary is still owed.
   return rostered === 0
     ? { rateDays: last - first + 1, paidDays: employed.length }
     : { rateDays: rostered, paidDays: employed.filter(({ shift }) => shift.rostered).length };
 }
 
-function tallyDays(days: readonly DaySummary[]): Tally {
+/** A rotation that starts on joining reaches back, in place of a schedule that was never worked. */
+function asOnJoining({ schedules, assignments, joinedOn }: WorkCalendar): ShiftSources {
+  const lasting = assignments.filter(({ to }) => to === null);
+  const opening = joinedOn && assignmentOn(lasting, joinedOn);
+  const ranges = assignments.filter(({ to }) => to !== null);
+  return { schedules, assignments: opening ? [opening, ...ranges] : assignments };
+}
+
+function countRostered(calendar: WorkCalendar, first: number, last: number): number {
+  const joined = calendar.joinedOn ? dayNumber(calendar.joinedOn) : first;
+  const earlier = asOnJoining(calendar);
+  let rostered = 0;
+  for (let day = first; day <= last; day++)
+    if (shiftOnDayNumber(day < joined ? earlier : calendar, day).rostered) rostered++;
+  return rostered;
+}
+
+/** Nobody answers for the start of a day that earns no pay, or of the shift in which they enrolled. */
+function isLatenessExcused(calendar: WorkCalendar, { date, shift }: DaySummary): boolean {
+  const { trackedFrom } = calendar;
+  if (!isEmployedOn(calendar, date)) return true;
+  if (trackedFrom === null || trackedFrom <= date) return false;
+  return trackedFrom <= defaultTrackedFrom(calendar, shift.startsAt);
+}
+
+function tallyDays({ calendar, days }: PayslipInput): Tally {
   const tally: Tally = {
     workedMin: 0,
     lateMin: 0,
@@ -112,7 +134,9 @@ function tallyDays(days: readonly DaySummary[]): Tally {
     late: new Map(),
     overtime: new Map(),
   };
-  for (const { status, shift, workedMin, lateMin, otMin, leavePaid } of days) {
+  for (const day of days) {
+    const { status, shift, workedMin, otMin, leavePaid } = day;
+    const lateMin = day.lateMin > 0 && isLatenessExcused(calendar, day) ? 0 : day.lateMin;
     tally.workedMin += workedMin;
     tally.lateMin += lateMin;
     tally.otMin += otMin;

@@ -65,6 +65,22 @@ test('overtime is priced by the usual hours in force on each day', () => {
   ]);
 });
 
+test.each([
+  ['on the day of enrolling', { trackedFrom: '2026-11-16' }, 0],
+  ['on a trial day before joining', { joinedOn: '2026-11-16' }, 0],
+  ['on a visit after leaving', { leftOn: '2026-11-13' }, 0],
+  ['on the first tracked day', { trackedFrom: '2026-11-14' }, 240],
+  ['on a day copied from the register', { trackedFrom: '2026-11-17' }, 240],
+])('lateness %s (%j) counts as %i min', (_when, dates, lateMin) => {
+  const rule = { ...DEFAULT_PAYROLL_RULE, latePolicy: 'per_minute' } as const;
+  const saturday = punches('in 2026-11-14T13:10', 'out 2026-11-14T18:00');
+  expect(payslip({ rule, calendar: calendarOf([OFFICE], dates) }, saturday)).toMatchObject({
+    lateMin,
+    lateDays: Math.sign(lateMin),
+    lateDeductPaisa: (lateMin * 200_000) / 480,
+  });
+});
+
 test('a period that a new cutoff made longer or shorter keeps its regular day rate', () => {
   expect(payslip({}, [], [regularPeriod('2026-10', 26)]).basePaisa).toBe(36 * 200_000);
   const fields = { rule: { ...DEFAULT_PAYROLL_RULE, cutoffDay: 26 }, salaryPaisa: 6_200_000 };
@@ -82,6 +98,16 @@ test('one-off lines are rounded alike whether added or deducted', () => {
     { label: 'Advance', amountPaisa: -1_000_100 },
   ]);
   expect([oneOffPaisa, netPaisa]).toEqual([-500_000, 5_500_000]);
+});
+
+test('a guard who joins on 24 hours on, 24 off has the day rate of that rotation', () => {
+  const guard = { ...OFFICE, weekdays: [0, 1, 2, 3, 4, 5, 6], start: '08:00', end: '08:00' };
+  const calendar = calendarOf([guard], { ...UNTRACKED, joinedOn: '2026-11-17' });
+  const { scheduleId } = calendar.assignments[0]!;
+  const rotation = [scheduleId, null].map(id => ({ scheduleId: id, days: 1 }));
+  calendar.assignments.push({ id: 'r', from: '2026-11-17', to: null, scheduleId: null, rotation });
+  const figures = payslip({ calendar, rule: { ...DEFAULT_PAYROLL_RULE, basisDays: 'scheduled' } });
+  expect(figures).toMatchObject({ rateDays: 15, basePaisa: 7 * 400_000 });
 });
 
 test('a period with no rostered day is paid by its dates', () => {

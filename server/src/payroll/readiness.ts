@@ -12,6 +12,7 @@ export interface Finding {
   warnings: PayrollWarning[];
   obstacle: FinalizeObstacle | null;
   lastShiftEndsAt: Instant;
+  staysToTheEnd: boolean;
   digest: string;
 }
 
@@ -29,11 +30,13 @@ function digestOf(parts: string[]): string {
 const asText = (record: object): string => JSON.stringify(record);
 
 export function findingOf({ payslip, days, warnings, obstacle }: Calculated): Finding {
+  const lastDay = days.at(-1)!;
   return {
     employeeId: payslip.employeeId,
     warnings,
     obstacle,
-    lastShiftEndsAt: days.at(-1)!.shift.endsAt,
+    lastShiftEndsAt: lastDay.shift.endsAt,
+    staysToTheEnd: lastDay.status !== 'not_employed',
     digest: digestOf([payslip, ...warnings].map(asText)),
   };
 }
@@ -48,8 +51,8 @@ export async function assessReadiness(
     kiosks.concat(findings.flatMap(each => each.warnings)),
     ({ code }) => code,
   );
-  // With nobody on it there is no last shift, yet someone may still be hired into it.
-  const awaitsPeople = findings.length === 0 && localDate(now) <= period.to;
+  // With nobody left on it no shift is to come, yet someone may still be hired into it.
+  const awaitsPeople = !findings.some(each => each.staysToTheEnd) && localDate(now) <= period.to;
   const obstacle = FINALIZE_OBSTACLES.find(kind => findings.some(each => each.obstacle === kind));
   return {
     warnings: WARNING_CODES.flatMap(code => byCode[code] ?? []),

@@ -1,19 +1,48 @@
 import type { PayrollWarning } from '@paband/core/api/payroll';
 import type { DaySummary } from '@paband/core/attendance/days';
 import type { FinalizeObstacle } from '@paband/core/payroll/model';
+import type { Period } from '@paband/core/payroll/periods';
 import { isEmployedOn } from '@paband/core/schedules/roster';
-import { HOUR, localDate, type DateRange, type Instant } from '@paband/core/time/dates';
+import { HOUR, localDate, type Instant } from '@paband/core/time/dates';
+import { addMonths, type Month } from '@paband/core/time/months';
 import { groupBy } from 'es-toolkit';
+import type { NotNull } from 'kysely';
 import type { CompanyDb } from '../database/company-db';
 import type { EmployeeRow } from '../people/tables';
 import type { EmployeeDays } from '../timesheet/load-days';
+import { findFinalized } from './periods';
 
 type Concern = Omit<PayrollWarning, 'employeeId' | 'name'>;
+type Cause = Pick<Concern, 'recordId' | 'date'> & { employeeId: string };
 
-/** The punches and requests of a period that nobody has decided on, by employee. */
+/** Who joined in the period before, was added after it was finalized, and has no arrears yet. */
+async function unpaidJoiners(db: CompanyDb, month: Month): Promise<Cause[]> {
+  const before = await findFinalized(db, addMonths(month, -1));
+  if (!before) return [];
+  const paid = db
+    .selectFrom('payslips')
+    .select('employeeId')
+    .where('month', '=', before.month)
+    .where('runId', '=', before.runId);
+  const madeGood = db
+    .selectFrom('payLines')
+    .select('employeeId')
+    .where('month', '=', month)
+    .where('amountPaisa', '>', 0);
+  return db
+    .selectFrom('employees')
+    .select(['id as employeeId', 'joinedOn as date'])
+    .where(eb => eb.between('joinedOn', before.from, before.to))
+    .where('id', 'not in', paid)
+    .where('id', 'not in', madeGood)
+    .$narrowType<{ date: NotNull }>()
+    .execute();
+}
+
+/** The punches, requests and arrears of a period that nobody has decided on, by employee. */
 export async function loadUndecided(
   db: CompanyDb,
-  { from, to }: DateRange,
+  { month, from, to }: Period,
 ): Promise<Record<string, Concern[]>> {
   const punches = db
     .selectFrom('punches')
@@ -41,10 +70,8 @@ export async function loadUndecided(
     .where('from', '<=', to)
     .execute();
 
-  const coded = (
-    code: Concern['code'],
-    rows: typeof leaves,
-  ): (Concern & { employeeId: string })[] => rows.map(row => ({ code, ...row }));
+  const coded = (code: Concern['code'], rows: Cause[]): (Concern & Cause)[] =>
+    rows.map(row => ({ code, ...row }));
   const undecided = [
     ...coded('punch_in_review', inReview),
     ...coded('punch_pending', unverified).filter(({ date }) => from <= date && date <= to),
@@ -52,6 +79,7 @@ export async function loadUndecided(
     ...coded('leave_pending', leaves).map(leave =>
       leave.date < from ? { ...leave, date: from } : leave,
     ),
+    ...coded('joined_unpaid', await unpaidJoiners(db, month)),
   ];
   return groupBy(undecided, concern => concern.employeeId);
 }

@@ -32,13 +32,7 @@ function nearbyMonths(): Option[] {
 
 export function PayFields({ form, employee }: Props): ReactElement {
   const { t } = useTranslation('people');
-  const [salary, newlyJoining] = useWatch({
-    control: form.control,
-    name: ['monthlySalaryPaisa', 'newlyJoining'],
-  });
-  // A raise that is still to come is called off by giving today's salary from that month.
-  const asksFromWhen =
-    employee && (salary !== employee.monthlySalaryPaisa || !!employee.comingSalaries?.length);
+  const newlyJoining = useWatch({ control: form.control, name: 'newlyJoining' });
   return (
     <Section title={t('form.pay')}>
       <Stack gap="xl">
@@ -50,7 +44,8 @@ export function PayFields({ form, employee }: Props): ReactElement {
             label={t('field.salary')}
             unit={t('form.rupees')}
           />
-          {asksFromWhen && (
+          {/* Today's salary from another month backdates a raise, or calls off a coming one. */}
+          {employee && (
             <SelectField
               form={form}
               name="salaryFrom"

@@ -58,6 +58,17 @@ test('finalizing waits for the last night shift to end, and for its clock-out', 
   expect(await issued(company)).toMatchObject([{ workedMin: 480, otMin: 30 }]);
 });
 
+test('a period stays open to its end although everyone on it has left', async () => {
+  server.clock.set('2026-11-11T10:00');
+  const company = await sampleCompany(server.api);
+  const leaver = await hire(company, { leftOn: '2026-11-10' });
+  expect(await tryFinalize(company)).toMatchObject(refused(409, 'shift_not_ended'));
+
+  server.clock.set('2026-12-01T00:00');
+  await finalize(company);
+  expect(await issued(company)).toMatchObject([{ employeeId: leaver.id }]);
+});
+
 test('a preview’s digest is refused once a figure has changed, however late', async () => {
   const { company, worker, db } = await workplace(server);
   const first = await preview(company);

@@ -73,6 +73,12 @@ test('a raise applies from the period that it names', async () => {
   });
   expect((await preview(company, '2026-10')).items).toMatchObject([{ netPaisa: 6_000_000 }]);
   expect((await preview(company)).items).toMatchObject([{ netPaisa: 7_000_000 }]);
+
+  await company.admin.call(updateEmployee, {
+    params: { id },
+    body: { monthlySalaryPaisa: 7_000_000, salaryFrom: '2026-10' },
+  });
+  expect((await preview(company, '2026-10')).items).toMatchObject([{ netPaisa: 7_000_000 }]);
 });
 
 test('a leaver gets a last payslip, and a later one only for arrears', async () => {

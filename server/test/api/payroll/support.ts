@@ -13,7 +13,7 @@ export const NOVEMBER = '2026-11';
 export const preview = ({ admin }: Office, month = NOVEMBER) =>
   admin.call(previewPayroll, { body: { month } });
 
-export const finalizing = (fields: object = {}) => ({
+const finalizing = (fields: object = {}) => ({
   body: { month: NOVEMBER, acknowledgeWarnings: true, ...fields },
 });
 

@@ -8,7 +8,7 @@ import { scriptedSample } from '../../support/scripted-matcher';
 import { pkTime, useTestServer } from '../../support/test-server';
 import { punch, sync, syncOne, workplace } from '../punches/punching';
 import { refused } from '../schedules/support';
-import { enter, finalize, preview, tryFinalize } from './support';
+import { addLine, enter, finalize, preview, tryFinalize } from './support';
 
 const server = useTestServer();
 
@@ -79,6 +79,22 @@ test('untracked days and work before joining are pointed out', async () => {
     { code: 'worked_unemployed', date: '2026-11-09', days: 1 },
     { code: 'untracked_days', date: '2026-11-10', days: 3 },
   ]);
+});
+
+test('someone added after their first period was finalized is pointed out until paid', async () => {
+  const company = await sampleCompany(server.api);
+  const dates = { joinedOn: '2026-10-28', trackedFrom: '2026-11-01' };
+  await hire(company, dates);
+  await finalize(company, { month: '2026-10' });
+  const missed = await hire(company, dates);
+  await hire(company, { ...dates, joinedOn: '2019-03-01' });
+  await addLine(company, missed, 'Advance', -100_000);
+  expect((await preview(company)).warnings).toMatchObject([
+    { code: 'joined_unpaid', employeeId: missed.id, date: '2026-10-28' },
+  ]);
+
+  await addLine(company, missed, 'Arrears for October', 774_200);
+  expect(await warningsOf(company)).toEqual([]);
 });
 
 test('a silent kiosk and an absent person’s silent phone warn until they are heard from', async () => {
