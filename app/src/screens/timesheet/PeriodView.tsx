@@ -22,6 +22,8 @@ interface Props {
   employeeId: string;
   decides: boolean;
   today: LocalDate;
+  /** The newest work day that has begun, where that can be tomorrow. */
+  latest?: LocalDate;
   /** The date by which the period was asked for. It stays while days open, so nothing reloads. */
   periodOf: LocalDate;
   /** The day whose sheet is open. */
@@ -49,13 +51,14 @@ export function PeriodView({
   employeeId,
   decides,
   today,
+  latest = today,
   periodOf,
   date,
 }: Props): ReactElement {
   const { t } = useTranslation('timesheet');
   const [punch, setPunch] = useState<Punch>();
   const opened = items.find(day => day.date === date);
-  const isPast = range.to < today;
+  const isPast = range.to < latest;
   const days = items
     .filter(
       day =>
@@ -64,7 +67,7 @@ export function PeriodView({
     )
     .reverse();
   const closeDay = (): void =>
-    go.setParams({ date: undefined, period: periodOf === today ? undefined : periodOf });
+    go.setParams({ date: undefined, period: periodOf === latest ? undefined : periodOf });
 
   return (
     <>

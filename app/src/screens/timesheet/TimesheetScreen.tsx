@@ -13,7 +13,7 @@ import type { ScreenParams } from '../../navigation/model';
 import type { OwnRecord } from '../../services/punching/own-record';
 import { trueNow } from '../../services/punching/punch-flow';
 import { addressDate } from './address-date';
-import { periodOnDevice, withUnsentRequests } from './own-timesheet';
+import { latestWorkDay, periodOnDevice, withUnsentRequests } from './own-timesheet';
 import { PeriodView } from './PeriodView';
 
 /** The current period comes from the device, so it needs no signal. Earlier ones are fetched. */
@@ -25,14 +25,15 @@ export function TimesheetScreen({
   const own = useOwnRecord(useIsFocused() && MINUTE);
   const now = trueNow();
   const today = localDate(now);
-  const periodOf = addressDate(period ?? date) ?? today;
+  const latest = latestWorkDay(own.data, today);
+  const periodOf = addressDate(period ?? date) ?? latest;
   const isEarlier = !!own.data && periodOf < own.data.period.from;
   const earlier = useApiQuery(getTimesheet, { query: { periodOf } }, { enabled: isEarlier });
   const refresh = isEarlier ? earlier.refetch : own.refetch;
   useFocusEffect(useCallback(() => void refresh(), [refresh]));
 
   function periodFrom(record: OwnRecord): ReactElement {
-    const view = { employeeId: record.employee.id, decides: false, today, periodOf, date };
+    const view = { employeeId: record.employee.id, decides: false, today, latest, periodOf, date };
     if (!isEarlier)
       return <PeriodView {...view} timesheet={periodOnDevice(record, periodOf, now)} />;
     return (

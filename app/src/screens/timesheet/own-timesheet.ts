@@ -6,6 +6,12 @@ import type { OwnRecord } from '../../services/punching/own-record';
 
 type Period = Pick<Timesheet, 'range' | 'items'>;
 
+/** Today, or tomorrow once its shift has claimed a punch: that may open the next period. */
+export function latestWorkDay(record: OwnRecord | undefined, today: LocalDate): LocalDate {
+  const tomorrow = addDays(today, 1);
+  return record?.punches.some(({ workDay }) => workDay === tomorrow) ? tomorrow : today;
+}
+
 /** The period that holds `date`, worked out on the device: its saved one, or one begun since. */
 export function periodOnDevice(record: OwnRecord, date: LocalDate, now: Instant): Period {
   const cutoffDay = Number(addDays(record.period.to, 1).slice(8));

@@ -1,4 +1,5 @@
 import { DAY, HOUR, instantAt, toIso } from '@paband/core/time/dates';
+import canned from '../../../../dev/stand-in/canned.json';
 import {
   arrivalAt,
   closeApp,
@@ -23,6 +24,22 @@ test("a pay period that began while there was no signal shows the phone's pendin
   await press('Timesheet', 'link');
   await see('1 Jan – 31 Jan 2027');
   for (const text of ['Today', 'Clocked in', 'Pending']) expect(await see(text)).toHaveLength(1);
+});
+
+test("a punch just before the next period's first shift at midnight shows at once", async () => {
+  const [[plan]] = Object.values(canned.clock.calendar.schedules);
+  const atMidnight = jest.replaceProperty(plan, 'start', '00:00');
+  await openClock();
+  await closeApp();
+  atMidnight.restore();
+  setSignal(false);
+  await sleepFor(instantAt('2026-12-31', '23:30') - Date.now());
+  openApp();
+  await press('Clock in');
+  await see(/Saved on this device/);
+  await press('Timesheet', 'link');
+  await see('1 Jan – 31 Jan 2027');
+  expect(await see('Pending')).toHaveLength(1);
 });
 
 test('a missed day is asked for with only a reason, and sent when the signal returns', async () => {
