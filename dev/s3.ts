@@ -8,7 +8,7 @@ import { findPrograms } from './find-program';
 import { skipTestsOf } from './skipping';
 import { watchProcess } from './watch-process';
 
-export interface Bucket {
+interface Bucket {
   /** What `paband` needs to use this bucket. */
   settings: { S3_URL: string; S3_ACCESS_KEY_ID: string; S3_SECRET_ACCESS_KEY: string };
   /** Where its objects lie, as plain files. */

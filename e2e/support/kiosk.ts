@@ -5,7 +5,7 @@ import { pairingCodeOf, TEST_PIN } from '../../dev/sample-kiosk';
 import { attachCamera, type FakeCamera } from './camera';
 import { field, press } from './controls';
 
-export const TABLET = { width: 1024, height: 640 };
+const TABLET = { width: 1024, height: 640 };
 const SCANNER = 'Show your badge';
 export const EMPTY_GATE = Buffer.from('<svg width="4" height="3"/>');
 

@@ -1,6 +1,6 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
-export type Uptime = {
+type Uptime = {
   /** Milliseconds on a clock that the user cannot set and that counts through sleep. */
   elapsedMs: number;
   /** Two readings may be subtracted only when they carry the same id, and it is not null. */

@@ -1,7 +1,7 @@
 import type { PermissionKind } from '../../src/services/permissions/types';
 
 /** `approximate` is for location only. */
-export type SystemAnswer = 'granted' | 'denied' | 'blocked' | 'approximate';
+type SystemAnswer = 'granted' | 'denied' | 'blocked' | 'approximate';
 
 export interface Place {
   lat: number;

@@ -5,7 +5,7 @@ import { deviceShape } from './devices';
 import { endpoint, PEOPLE, ROLES } from './endpoint';
 import { bool, choice, str } from './shapes';
 
-export const userShape = object({
+const userShape = object({
   id: str,
   companyId: str,
   authUid: str,

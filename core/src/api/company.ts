@@ -3,7 +3,7 @@ import { flag, password, text, whole } from '../input/fields';
 import { ADMINS, endpoint, PEOPLE } from './endpoint';
 import { bool, int, str } from './shapes';
 
-export const companyShape = object({
+const companyShape = object({
   id: str,
   name: str,
   country: str,

@@ -7,11 +7,11 @@ export type Role = (typeof ROLES)[number];
  * A `leaver` was deactivated and a `former_kiosk` unpaired. All that either may still do is hand
  * in the punches that it holds.
  */
-export type CallerKind = Role | 'kiosk' | 'leaver' | 'former_kiosk';
+type CallerKind = Role | 'kiosk' | 'leaver' | 'former_kiosk';
 
 export const ADMINS: readonly Role[] = ['admin'];
 export const SUPERVISORS: readonly Role[] = ['admin', 'manager'];
-export const PEOPLE: readonly Role[] = ROLES;
+export const PEOPLE: readonly Role[] = [...SUPERVISORS, 'employee'];
 
 /** One API call. The server's routes, its OpenAPI document and the app's client are built on it. */
 export interface Endpoint {

@@ -27,7 +27,7 @@ export const hoursInput = hoursFields.test('fit', (hours, context) => {
   return breakFitsShift(hours) || faultAt(context, 'breakMin', says('break_too_long'));
 });
 
-export const scheduleInput = hoursInput
+const scheduleInput = hoursInput
   .shape({
     name: text(120).required(),
     weekdays: upTo(7, weekday).min(1).required(),
@@ -63,7 +63,7 @@ const planShape = hoursShape.shape({
 });
 export type SchedulePlan = InferType<typeof planShape>;
 
-export const scheduleShape = planShape.shape({
+const scheduleShape = planShape.shape({
   id: str,
   companyId: str,
   name: str,

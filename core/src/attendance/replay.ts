@@ -6,7 +6,7 @@ import { isOpen, type Stint } from './stints';
 import type { ClockState, PunchType } from './vocabulary';
 import { canPin, lapseInstant, shiftClaiming } from './work-day';
 
-export type Outcome = 'accepted' | 'duplicate' | 'bad_sequence';
+type Outcome = 'accepted' | 'duplicate' | 'bad_sequence';
 
 export interface Verdict<P extends TimedPunch = TimedPunch> {
   punch: P;

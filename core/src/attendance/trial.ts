@@ -3,16 +3,14 @@ import { replay, type Verdict } from './replay';
 import type { TimedPunch } from './sequence';
 import { canPin } from './work-day';
 
-export const SEQUENCE_CAUSES = [
-  'outside_day',
-  'duplicate',
-  'already_in',
-  'not_in',
-  'on_break',
-  'not_on_break',
-  'displaces_punch',
-] as const;
-export type SequenceCause = (typeof SEQUENCE_CAUSES)[number];
+type SequenceCause =
+  | 'outside_day'
+  | 'duplicate'
+  | 'already_in'
+  | 'not_in'
+  | 'on_break'
+  | 'not_on_break'
+  | 'displaces_punch';
 
 export interface SequenceFault {
   cause: SequenceCause;

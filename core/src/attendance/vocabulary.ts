@@ -1,8 +1,7 @@
 export const PUNCH_TYPES = ['in', 'out', 'break_start', 'break_end'] as const;
 export type PunchType = (typeof PUNCH_TYPES)[number];
 
-export const CLOCK_STATES = ['out', 'in', 'on_break'] as const;
-export type ClockState = (typeof CLOCK_STATES)[number];
+export type ClockState = 'out' | 'in' | 'on_break';
 
 export const PUNCH_SOURCES = ['phone', 'kiosk', 'correction'] as const;
 export type PunchSource = (typeof PUNCH_SOURCES)[number];

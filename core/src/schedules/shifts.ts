@@ -99,7 +99,7 @@ export function shiftOn(sources: ShiftSources, date: LocalDate): Shift {
 }
 
 /** The first rostered shift that starts after `at`, or null when the coming year has none. */
-export function firstShiftAfter(sources: ShiftSources, at: Instant): Shift | null {
+function firstShiftAfter(sources: ShiftSources, at: Instant): Shift | null {
   const today = dayNumberAt(at);
   for (let day = today; day <= today + SEARCH_DAYS; day++) {
     const shift = shiftOnDayNumber(sources, day);

@@ -2,7 +2,7 @@ import type { AuditAction, AuditChange } from '@paband/core/api/audit';
 import type { Instant } from '@paband/core/time/dates';
 import type { Json } from '../database/columns';
 
-export interface AuditRow {
+interface AuditRow {
   companyId: string;
   id: string;
   at: Instant;

@@ -18,15 +18,6 @@ export async function issueInvites(
   return new Map(invites.map(({ userId, code }) => [userId, code]));
 }
 
-export async function issueInvite(
-  tx: CompanyDb,
-  issuing: Issuing,
-  userId: string,
-): Promise<string> {
-  const codes = await issueInvites(tx, issuing, [userId]);
-  return codes.get(userId)!;
-}
-
 /** Call it after the commit. It starts the sending and returns at once. */
 export function deliverInvites(services: Services): void {
   void sendOutbox(services);

@@ -30,7 +30,7 @@ interface SessionRow {
 
 export type CodePurpose = 'invite' | 'reset' | 'pairing';
 
-export interface CodeRow {
+interface CodeRow {
   companyId: string;
   /** The code's keyed hash. */
   id: string;

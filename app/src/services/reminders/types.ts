@@ -1,4 +1,4 @@
-export interface Reminder {
+interface Reminder {
   /** Scheduling the same id again replaces the earlier reminder. */
   id: string;
   /** Epoch milliseconds. The system may deliver it some minutes later. */
