@@ -41,6 +41,7 @@ export interface Answer {
     | 'repeat'
     | 'out_of_sequence'
     | 'unanswered'
+    | 'unchecked'
     | 'no_punch'
     | 'failed'
     | 'rejected'

@@ -9,7 +9,7 @@ import type { Scan } from './judge-scan';
 /** Someone who is turned away tries again. */
 const SAME_VISIT = 10 * MINUTE;
 
-export type MissedBecause = 'unknown_badge' | 'not_enrolled' | 'unanswered';
+export type MissedBecause = 'unknown_badge' | 'not_enrolled' | 'unanswered' | 'unchecked';
 
 function scansAmong(entries: readonly QueueEntry[]): CorrectionEntry[] {
   return entries.filter(entry => entry.kind === 'correction');

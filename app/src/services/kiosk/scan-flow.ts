@@ -1,6 +1,6 @@
 import { looksLikeBadge } from '@paband/core/attendance/badges';
 import type { PunchType, VerifyMode } from '@paband/core/attendance/vocabulary';
-import { SECOND } from '@paband/core/time/dates';
+import { SECOND, type Instant } from '@paband/core/time/dates';
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { queryClient } from '../api/query-client';
@@ -10,13 +10,14 @@ import { draftPunch, submitPunch, type PunchOutcome } from '../punching/submit-p
 import { trueTime } from '../punching/true-time';
 import { useQueue } from '../queue/device-queue';
 import { badgeRefresh, refreshBadges, useBadgeCache } from './badge-cache';
+import { forgetCodesInView, isInView, keepInView } from './codes-in-view';
 import { answerTo, judgeScan, type Answer, type Greeting, type Scan } from './judge-scan';
 import { reportMissedScan, type MissedBecause } from './missed-scans';
 
 const ANSWER_SHOWN = 2.2 * SECOND;
 const WAIT_FOR_BADGES = 4 * SECOND;
-/** A code that has not been read for this long has been taken away. */
-const OUT_OF_VIEW = 1.5 * SECOND;
+/** How long good news, and a question, stay up while the next badge is waiting. */
+const WHEN_PRESSED = { goodNews: 0.7 * SECOND, question: 4 * SECOND };
 
 export interface Verifying {
   step: 'verifying';
@@ -32,8 +33,10 @@ const NOT_VALID: Answer = { step: 'answer', kind: 'invalid_badge' };
 export const useKioskView = create<KioskView>(() => ({ step: 'scanning' }));
 
 let stepTimer: ReturnType<typeof setTimeout> | undefined;
-/** The code that was dealt with last, for as long as it stays before the camera. */
-let lingering: { code: string; timer: ReturnType<typeof setTimeout> } | undefined;
+let shownAt: Instant = 0;
+/** The code whose turn it is, and the badges that were shown during that turn. */
+let serving: string | undefined;
+const line = new Map<string, Scan>();
 
 /** How long a person has to choose another button. */
 export function greetingMs({ question, choices }: Greeting): number {
@@ -41,18 +44,30 @@ export function greetingMs({ question, choices }: Greeting): number {
   return choices[0] === 'out' ? 3 * SECOND : 2 * SECOND;
 }
 
+/** Any other answer is shown in full, or its owner would leave thinking that all is well. */
+function isGoodNews(view: KioskView): boolean {
+  return view.step === 'answer' && ['synced', 'queued', 'repeat'].includes(view.kind);
+}
+
+function answerMs(answer: Answer): number {
+  return line.size > 0 && isGoodNews(answer) ? WHEN_PRESSED.goodNews : ANSWER_SHOWN;
+}
+
 /** Gives a way to ask whether the view is still on screen. */
 function show(next: KioskView): () => boolean {
   const view = { ...next };
   clearTimeout(stepTimer);
+  shownAt = Date.now();
   useKioskView.setState(view, true);
-  if (view.step === 'answer') stepTimer = setTimeout(backToScanner, ANSWER_SHOWN);
+  if (view.step === 'answer') stepTimer = setTimeout(backToScanner, answerMs(view));
   if (view.step === 'greeting') stepTimer = setTimeout(() => goUnchosen(view), greetingMs(view));
   return () => useKioskView.getState() === view;
 }
 
 export function backToScanner(): void {
-  show({ step: 'scanning' });
+  const [next] = line.values();
+  if (next) serve(next, judge(next));
+  else show({ step: 'scanning' });
 }
 
 export function finishScan(scan: Scan, outcome: PunchOutcome): void {
@@ -81,6 +96,13 @@ function passToManager(scan: Scan, kind: MissedBecause, name?: string): void {
   reportMissedScan(scan, kind).catch((error: unknown) => {
     if (isCurrent()) show({ step: 'answer', kind: 'not_saved', name, error });
   });
+}
+
+/** Samples are taken by themselves, so a check that got none had no camera or microphone. */
+export function giveUpCheck(scan: Scan): void {
+  const { punch, name } = scan.draft;
+  if (useQueue.getState().entries.some(({ id }) => id === punch.id)) backToScanner();
+  else passToManager(scan, 'unchecked', name);
 }
 
 function judge(scan: Scan): Greeting | Answer {
@@ -120,35 +142,52 @@ function conclude(scan: Scan, verdict: Greeting | Answer, confirmed: boolean): v
   else show(verdict);
 }
 
-function keepInView(code: string): void {
-  clearTimeout(lingering?.timer);
-  lingering = { code, timer: setTimeout(() => (lingering = undefined), OUT_OF_VIEW) };
+function serve(scan: Scan, verdict: Greeting | Answer): void {
+  serving = scan.qrToken;
+  line.delete(serving);
+  if (!looksLikeBadge(serving)) show(NOT_VALID);
+  else void (refusalIn(verdict) ? lookAgain(scan) : admit(scan, verdict));
+}
+
+function joinLine(scan: Scan, verdict: Greeting | Answer): void {
+  // Whoever is checked must be at the camera when their turn comes, so they show the badge then.
+  if (verdict.step === 'greeting' && verdict.verify !== 'none') return;
+  keepInView(scan.qrToken);
+  if (!line.has(scan.qrToken)) line.set(scan.qrToken, scan);
+}
+
+/** If its owner has walked on, the next person must not answer it in their name. */
+function dropStaleQuestion(view: KioskView): void {
+  const isStale = Date.now() - shownAt >= WHEN_PRESSED.question;
+  if (view.step === 'greeting' && view.question && isStale) goUnchosen(view);
 }
 
 export function stopScanning(): void {
-  clearTimeout(lingering?.timer);
-  lingering = undefined;
+  forgetCodesInView();
+  line.clear();
   backToScanner();
 }
 
 /** Takes every reading of the camera, several a second. */
 export function readCode(code: string, fix?: Fix): void {
-  const { step } = useKioskView.getState();
+  const view = useKioskView.getState();
   const { cache } = useBadgeCache.getState();
-  const stillInView = lingering?.code === code;
-  const ready = step === 'scanning' || (step === 'answer' && !stillInView);
-  if (ready || stillInView) keepInView(code);
-  if (!ready || !cache) return;
-
+  if (!cache) return;
   const draft = draftPunch('in', { ...fix, qrToken: code });
-  const scan = {
-    qrToken: code,
-    draft,
-    at: trueTime(cache, Date.parse(draft.punch.at), draft.stamp),
-  };
+  const at = trueTime(cache, Date.parse(draft.punch.at), draft.stamp);
+  const scan = { qrToken: code, draft, at };
   const verdict = judge(scan);
-  // A badge that was never taken away must not punch again, nor undo a cancel.
-  if (stillInView && !(verdict.step === 'answer' && verdict.kind === 'repeat')) return;
-  if (!looksLikeBadge(code)) show(NOT_VALID);
-  else void (refusalIn(verdict) ? lookAgain(scan) : admit(scan, verdict));
+  const idle = view.step === 'scanning';
+
+  if (isInView(code) && !line.has(code)) {
+    // A badge that was never taken away must not punch again, nor undo a cancel.
+    keepInView(code);
+    if (idle && verdict.step === 'answer' && verdict.kind === 'repeat') serve(scan, verdict);
+  } else if (idle || (looksLikeBadge(code) && isGoodNews(view) && line.size === 0)) {
+    keepInView(code);
+    serve(scan, verdict);
+  } else if (looksLikeBadge(code) && code !== serving) {
+    joinLine(scan, verdict);
+    dropStaleQuestion(view);
+  }
 }

@@ -74,6 +74,9 @@ test('a queue moves without waiting for the scanner, and each answer has its sou
   await press('Start break');
   await see('Break started at 9:00 am');
   scan('a menu');
+  expect(screen.queryByText('Badge not valid')).toBeNull();
+  await wind(2200);
+  scan('a menu');
   await see('Badge not valid');
 
   expect(phone.tones).toEqual(['success', 'success', 'failure']);
@@ -81,6 +84,58 @@ test('a queue moves without waiting for the scanner, and each answer has its sou
     { name: 'Asma', punch: { type: 'in', qrToken: ASMA } },
     { name: 'Bilal', punch: { type: 'break_start', qrToken: BILAL } },
   ]);
+});
+
+test("a badge that is flashed during someone else's turn is punched next, at the time it was shown", async () => {
+  scan(ASMA);
+  scan(BILAL);
+  const flashedBy = Date.now();
+  await wind(2000);
+  await see('Bilal');
+  await wind(5000);
+
+  const entries = await queued();
+  expect(entries).toMatchObject([
+    { name: 'Asma', punch: { type: 'in', qrToken: ASMA } },
+    { name: 'Bilal', punch: { type: 'in', qrToken: BILAL } },
+  ]);
+  expect(Date.parse(entries[1].punch.at)).toBeLessThanOrEqual(flashedBy);
+});
+
+test('the next badge does not hide that a punch was not saved', async () => {
+  phone.diskFull = true;
+  scan(ASMA);
+  await wind(2000);
+  await until(() => screen.getByRole('heading', { name: 'Asma' }));
+  scan(BILAL);
+  expect(screen.queryByText('Bilal')).toBeNull();
+  expect(phone.tones).toEqual(['failure']);
+  await see('Bilal');
+});
+
+test('the next person cannot answer the question of someone who walked on', async () => {
+  await sleepFor(9 * HOUR);
+  scan(ASMA);
+  await wind(4000);
+  scan(BILAL);
+  await press('Clock out');
+  await see(/Clocked out/);
+  expect(await queued()).toMatchObject([
+    { request: { qrToken: ASMA } },
+    { punch: { type: 'out', qrToken: BILAL } },
+  ]);
+});
+
+test('with two badges in view, neither is taken twice', async () => {
+  scan(ASMA);
+  await press('Cancel');
+  for (let frame = 0; frame < 8; frame++) {
+    scan(ASMA);
+    scan(BILAL);
+    await wind(500);
+  }
+  await wind(5000);
+  expect(await queued()).toMatchObject([{ name: 'Bilal' }]);
 });
 
 test('a badge that is still in view does not undo a cancel', async () => {
@@ -119,11 +174,12 @@ test('someone who is not enrolled makes no punch, and one request however often 
   expect(await queued()).toMatchObject([{ request: { qrToken: CHAND } }]);
 });
 
-test('a blocked microphone is explained, and the kiosk frees itself when the person walks away', async () => {
+test('a blocked microphone is explained, the kiosk frees itself, and the scan goes to the manager', async () => {
   phone.permissions.microphone = 'blocked';
   scan(DAUD);
   await press('Clock in');
   await see('Open settings');
-  await wind(40_000);
+  await wind(42_200);
   expect(screen.getByText('Show your badge')).toBeVisible();
+  expect(await queued()).toMatchObject([{ request: { qrToken: DAUD } }]);
 });

@@ -19,6 +19,7 @@ const TONES: Record<Answer['kind'], Tone> = {
   repeat: 'success',
   out_of_sequence: 'warning',
   unanswered: 'warning',
+  unchecked: 'warning',
   no_punch: 'warning',
   failed: 'danger',
   rejected: 'danger',

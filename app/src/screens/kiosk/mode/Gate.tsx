@@ -6,8 +6,8 @@ import { PunchCapture } from '../../../components/capture/PunchCapture';
 import { useLocation } from '../../../hooks/useLocation';
 import type { BadgeCache } from '../../../services/kiosk/badge-cache';
 import {
-  backToScanner,
   finishScan,
+  giveUpCheck,
   readCode,
   stopScanning,
   useKioskView,
@@ -32,7 +32,7 @@ export function Gate({ cache }: { cache: BadgeCache }): ReactElement {
   if (view.step === 'verifying') {
     const { scan, verify } = view;
     return (
-      <Unattended after={WALKED_AWAY} onTimeout={backToScanner} grow>
+      <Unattended after={WALKED_AWAY} onTimeout={() => giveUpCheck(scan)} grow>
         <PunchCapture
           draft={scan.draft}
           verify={verify}
