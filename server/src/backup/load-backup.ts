@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Kysely, SelectQueryBuilder } from 'kysely';
 import { tablesParentsFirst } from '../database/catalog';
 import type { Tables } from '../database/tables';
 import type { MediaStore } from '../media/media-store';
@@ -17,10 +17,21 @@ export interface Loading {
   putFile?: MediaStore['put'];
 }
 
+function keptSamples(tx: Kysely<Tables>): SelectQueryBuilder<Tables, 'samples', object> {
+  return tx.selectFrom('samples').where('purpose', 'in', ['punch', 'enrollment']);
+}
+
+async function warnOfMissingFiles({ task, tx }: Loading, loaded: number): Promise<void> {
+  const { listed } = await keptSamples(tx)
+    .select(eb => eb.fn.countAll<number>().as('listed'))
+    .executeTakeFirstOrThrow();
+  if (listed > loaded)
+    task.warn(`Photos or recordings that this backup lacks: ${listed - loaded}.`);
+}
+
 async function isListed(tx: Kysely<Tables>, ref: string): Promise<boolean> {
   const key = { companyId: ref.slice(0, ref.indexOf('/')), ref };
-  const sample = tx
-    .selectFrom('samples')
+  const sample = keptSamples(tx)
     .select('ref')
     .where(eb => eb.and(key));
   return (await sample.executeTakeFirst()) !== undefined;
@@ -34,12 +45,14 @@ async function runAll(writes: (() => Promise<void>)[]): Promise<void> {
 }
 
 /** Puts a backup's records into empty tables, and the files that they name into the store. */
-export async function loadBackup({ task, file, manifest, tx, putFile }: Loading): Promise<void> {
+export async function loadBackup(loading: Loading): Promise<void> {
+  const { task, file, manifest, tx, putFile } = loading;
   const tables = await tablesParentsFirst(tx);
   const foreignTables = new Set<string>();
   const advanceRecords = task.progress('Records', manifest.records);
   const advanceFiles = task.progress('Photos and recordings', manifest.files);
   const writes: (() => Promise<void>)[] = [];
+  let files = 0;
 
   for await (const entry of readArchive(file)) {
     const records = recordsOf(entry);
@@ -51,11 +64,13 @@ export async function loadBackup({ task, file, manifest, tx, putFile }: Loading)
       else foreignTables.add(table);
       advanceRecords(rows.length);
     } else if (ref && putFile && (await isListed(tx, ref))) {
+      files += 1;
       writes.push(() => putFile(ref, entry.bytes).then(() => advanceFiles(1)));
       if (writes.length === FILES_AT_ONCE) await runAll(writes.splice(0));
     }
   }
   await runAll(writes);
+  if (putFile) await warnOfMissingFiles(loading, files);
   for (const table of foreignTables)
     task.warn(`The table ${table} is not Paband's, and was left out.`);
 }

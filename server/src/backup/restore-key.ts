@@ -26,8 +26,11 @@ export async function keyToSave(
   const inPlace = givenSecret(settings);
   if (inPlace) {
     if (fits(inPlace)) return undefined;
-    const source = settings.PABAND_SECRET ? 'PABAND_SECRET' : secretFile(settings);
-    throw new OperatorError(`${source} is not the key of this backup.`);
+    throw new OperatorError(
+      settings.PABAND_SECRET
+        ? "PABAND_SECRET is not the key of this backup. Set it to the old server's."
+        : `${secretFile(settings)} is another server's key. Restore into a new folder (PABAND_DATA).`,
+    );
   }
   const secret = keyFile
     ? await explaining('Cannot read the key', () => readSecret(keyFile))
@@ -37,6 +40,15 @@ export async function keyToSave(
     `${keyFile ? `${keyFile} is not the key of this backup` : 'This backup does not hold its key'}. ` +
       "Give the old server's secret.key with --key, or set PABAND_SECRET. " +
       'If the key is lost for good, --lost-key restores all that does not need it.',
+  );
+}
+
+export function assertKeyIsLost(settings: Settings, manifest: Manifest): void {
+  const secret = manifest.secret ?? givenSecret(settings);
+  if (!secret || fingerprintOf(secret) !== manifest.fingerprint) return;
+  throw new OperatorError(
+    `The key is not lost: it is in ${manifest.secret ? 'this backup' : 'these settings'}. ` +
+      'Leave out --lost-key, and photos, enrollments and badges come back too.',
   );
 }
 

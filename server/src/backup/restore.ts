@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { asyncNoop } from 'es-toolkit';
 import { sql, type Kysely } from 'kysely';
 import { lastMigrationIn } from '../database/catalog';
 import { connect } from '../database/database';
@@ -12,8 +14,11 @@ import { readArchive } from './archive';
 import { checkBackup } from './check-backup';
 import { refOf, type Manifest } from './format';
 import { loadBackup } from './load-backup';
-import { forgetKeyedRecords, keyToSave } from './restore-key';
+import { assertKeyIsLost, forgetKeyedRecords, keyToSave } from './restore-key';
 import type { Task } from './task';
+
+const WITHOUT_THE_KEY =
+  'Photos and recordings were left out. Enroll faces and voices, issue badges and pair kiosks again.';
 
 export interface RestoreOptions {
   /** A copy of the old server's secret.key. */
@@ -38,7 +43,7 @@ async function fillEmptyDatabase(
       if (await lastMigrationIn(tx)) {
         throw new OperatorError(
           `Paband already uses ${label}, and a restore never overwrites. ` +
-            'Restore into a new folder or an empty database.',
+            'Restore into a new folder, or a database on which no server has started yet.',
         );
       }
       await fill(tx);
@@ -47,6 +52,12 @@ async function fillEmptyDatabase(
   } finally {
     await db.destroy();
   }
+}
+
+/** Comes before the key's check, whose refusal could make someone replace a key that is in use. */
+async function assertUnused(task: Task): Promise<void> {
+  const address = databaseAddress(task.settings);
+  if ('url' in address || existsSync(address.file)) await fillEmptyDatabase(task, asyncNoop);
 }
 
 async function removeFilesOf(file: string, store: MediaStore): Promise<void> {
@@ -63,7 +74,9 @@ export async function restore(
   options: RestoreOptions,
 ): Promise<Manifest> {
   const { settings } = task;
+  await assertUnused(task);
   const manifest = await checkBackup(task, file);
+  if (options.lostKey) assertKeyIsLost(settings, manifest);
   const secret = options.lostKey ? undefined : await keyToSave(settings, manifest, options.key);
 
   // A store in use may be this installation's own, so no whole file in it is replaced or removed.
@@ -96,6 +109,13 @@ export async function restore(
       );
     }
     throw error;
+  }
+  if (options.lostKey) task.warn(WITHOUT_THE_KEY);
+  if (storeInUse) {
+    task.warn(
+      `Another database has used ${store.label}. Run servers on only one of the two, ` +
+        'since each deletes the files that it no longer needs.',
+    );
   }
   return manifest;
 }

@@ -43,8 +43,11 @@ program
   .option('--with-key', 'put the key in the archive, so that it restores on its own')
   .action(async (file: string, options: { withKey?: boolean }) => {
     const { backUp } = await import('../backup/back-up');
-    await backUp(await terminalTask(), file, options);
-    console.log(`Saved ${file}`);
+    const { databaseLabel } = await import('../startup/storage');
+    const task = await terminalTask();
+    await backUp(task, file, options);
+    // After a move, a job that lacks DATABASE_URL would go on saving the old SQLite file.
+    console.log(`Saved ${file} from ${databaseLabel(task.settings)}`);
   });
 
 program

@@ -56,6 +56,7 @@ test('a backup says that it lacks the key, and a restore insists on the right on
   expect(printed).toMatch(/Records: 100%.*Photos and recordings: 100%/s);
   expect(printed).toContain('The key is NOT in this backup');
   expect(printed).toContain(keyFile);
+  expect(printed).toMatch(/Saved .* from the database .*paband\.sqlite/);
   expect(readFileSync(file).includes(FIXTURE_SECRET)).toBe(false);
   expect(statSync(file).mode & 0o777).toBe(0o600);
 
@@ -70,7 +71,8 @@ test('a backup says that it lacks the key, and a restore insists on the right on
 });
 
 test('neither command overwrites anything', async () => {
-  const { settings } = usedDataFolder();
+  const { settings, keyFile } = usedDataFolder();
+  writeFileSync(keyFile, newSecret());
   const before = await allRecords(settings);
   expect(await refusal(['restore', BACKUP], settings)).toContain('never overwrites');
   expect(await allRecords(settings)).toEqual(before);
@@ -82,7 +84,7 @@ test('neither command overwrites anything', async () => {
   expect(await refusal(['backup', newFile()], newDataFolder())).toContain('no Paband data');
 });
 
-test('a backup that fails leaves no file, and one that lacks a photo says so', async () => {
+test('a backup that fails leaves no file, and one that lacks a photo says so, as does its restore', async () => {
   const { settings, media } = usedDataFolder();
   const photo = path.join(media, filesIn(media)[0]);
   const file = newFile();
@@ -94,6 +96,7 @@ test('a backup that fails leaves no file, and one that lacks a photo says so', a
 
   rmSync(photo, { recursive: true });
   expect(await runCommand(['backup', file], settings)).toMatch(/missing from .*: 1\./);
+  expect(await runCommand(['restore', file], newHome())).toContain('this backup lacks: 1.');
 });
 
 test('a damaged, foreign or newer archive is refused before anything is written', async () => {
@@ -131,7 +134,7 @@ test('a restore that fails part-way leaves no table or photo, and can be run aga
   );
   expect(filesIn(target.PABAND_DATA)).toEqual(['paband.sqlite']);
   await expect(allRecords(target)).rejects.toThrow('no Paband data');
-  await runCommand(['restore', BACKUP], target);
+  expect(await runCommand(['restore', BACKUP], target)).not.toContain('Warning');
 });
 
 test.skipIf(lacksPostgres())(
@@ -144,7 +147,7 @@ test.skipIf(lacksPostgres())(
       'Nothing was restored',
     );
     expect(filesIn(media)).toEqual(photos);
-    await runCommand(['restore', BACKUP], moved);
+    expect(await runCommand(['restore', BACKUP], moved)).toContain('only one of the two');
     expect(await refusal(['restore', BACKUP], moved)).toContain('never overwrites');
 
     await inDatabase(moved, db => sql`create table notes as select 'my own' as note`.execute(db));
@@ -163,7 +166,8 @@ test('with the key lost, passwords, punches and payslips can still be saved', as
   rmSync(keyFile);
   const [file, target] = [newFile(), newDataFolder()];
   expect(await runCommand(['backup', file], settings)).toContain('do not have it either');
-  await runCommand(['restore', file, '--lost-key'], target);
+  expect(await refusal(['restore', file, '--lost-key'], newHome())).toContain('is not lost');
+  expect(await runCommand(['restore', file, '--lost-key'], target)).toContain('were left out');
 
   const { api } = await serve(target);
   const admin = api.as(
