@@ -19,7 +19,7 @@ const WAIT_FOR_BADGES = 4 * SECOND;
 /** How long good news, and a question, stay up while the next badge is waiting. */
 const WHEN_PRESSED = { goodNews: 0.7 * SECOND, question: 4 * SECOND };
 
-export interface Verifying {
+interface Verifying {
   step: 'verifying';
   scan: Scan;
   verify: Exclude<VerifyMode, 'none'>;
