@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   createLocation,
   getLocation,
@@ -28,8 +29,22 @@ async function readLocation(db: CompanyDb, id: string): Promise<LocationRow> {
   );
 }
 
-async function isInUse(db: CompanyDb, locationId: string): Promise<boolean> {
-  for (const table of ['employees', 'devices', 'punches'] as const) {
+/** No index leads from a location to its punches, so other requests get a turn after each day. */
+async function hasPunches(db: CompanyDb, locationId: string): Promise<boolean> {
+  const punches = db.selectFrom('punches').select('workDay').limit(1);
+  const newest = punches.orderBy('workDay', 'desc');
+  let day = await newest.executeTakeFirst();
+  while (day) {
+    const { workDay } = day;
+    if (await punches.where(eb => eb.and({ workDay, locationId })).executeTakeFirst()) return true;
+    await nextTurn();
+    day = await newest.where('workDay', '<', workDay).executeTakeFirst();
+  }
+  return false;
+}
+
+async function isOccupied(db: CompanyDb, locationId: string): Promise<boolean> {
+  for (const table of ['employees', 'devices'] as const) {
     const naming = db.selectFrom(table).select('id').where('locationId', '=', locationId);
     if (await naming.limit(1).executeTakeFirst()) return true;
   }
@@ -93,12 +108,15 @@ export const locationRoutes: Route[] = [
     presentLocation(await changeLocation(call, call.params.id, { archived: 0 })),
   ),
 
-  route(removeLocation, call =>
-    call.db.transaction(async tx => {
+  route(removeLocation, async call => {
+    const { db } = call;
+    const { id } = await readLocation(db, call.params.id);
+    // Before the lock, which stops every clock-in. A place that nobody occupies gains no punch.
+    const wasUsed = (await isOccupied(db, id)) || (await hasPunches(db, id));
+    return db.transaction(async tx => {
       await lockCompany(tx);
-      const { id } = call.params;
       const location = await readLocation(tx, id);
-      const archived = await isInUse(tx, id);
+      const archived = wasUsed || (await isOccupied(tx, id));
       if (archived)
         await tx.update('locations').set({ archived: 1 }).where('id', '=', id).execute();
       else await tx.deleteFrom('locations').where('id', '=', id).execute();
@@ -109,6 +127,6 @@ export const locationRoutes: Route[] = [
         after: archived ? audited({ ...location, archived: 1 }) : undefined,
       });
       return { archived };
-    }),
-  ),
+    });
+  }),
 ];

@@ -1,3 +1,4 @@
+import { enterPunch } from '@paband/core/api/corrections';
 import { createEmployee, getEmployee, updateEmployee } from '@paband/core/api/employees';
 import {
   createLocation,
@@ -10,7 +11,7 @@ import {
 import { getSetup } from '@paband/core/api/setup';
 import { expect, it } from 'vitest';
 import { hire, sampleCompany, sampleEmployee, SHOP } from '../../../../dev/sample-company';
-import { useTestServer } from '../../support/test-server';
+import { pkTime, useTestServer } from '../../support/test-server';
 
 const server = useTestServer();
 
@@ -50,6 +51,24 @@ it('deletes a location that nothing names', async () => {
   const { admin, location: params } = await sampleCompany(server.api);
   expect(await admin.call(removeLocation, { params })).toEqual({ archived: false });
   expect((await admin.send(getLocation, { params })).status).toBe(404);
+});
+
+it('archives a location that only an old punch still names, and deletes one that none does', async () => {
+  const company = await sampleCompany(server.api);
+  const { admin, location } = company;
+  const { id } = await hire(company);
+  const punchOn = (date: string) =>
+    admin.call(enterPunch, {
+      body: { employeeId: id, type: 'in', at: pkTime(`${date}T09:00`), reason: 'Forgot' },
+    });
+  const mill = await admin.call(createLocation, { body: { name: 'Mill', ...SHOP } });
+  const unused = await admin.call(createLocation, { body: { name: 'Store', ...SHOP } });
+  await punchOn('2026-12-01');
+  await admin.call(updateEmployee, { params: { id }, body: { locationId: mill.id } });
+  for (const date of ['2026-12-05', '2026-12-10']) await punchOn(date);
+
+  expect(await admin.call(removeLocation, { params: location })).toEqual({ archived: true });
+  expect(await admin.call(removeLocation, { params: unused })).toEqual({ archived: false });
 });
 
 it('archives a location in use, which keeps its people and takes no new ones', async () => {
