@@ -13,6 +13,7 @@ import {
   saveStandings,
   selectSequence,
   selectStandings,
+  UNINDEXED_WORK_DAY,
   type History,
 } from './sequence-rows';
 import { isInSequence, judgeStandings, type Rulebook, type SequenceRow } from './standing';
@@ -148,7 +149,7 @@ export function sequenceAround(
   return selectSequence(db)
     .where('employeeId', '=', employeeId)
     .where(eb => eb.between('at', instantAt(from) - LOOK_BACK, instantAt(to) + LOOK_BACK))
-    .where(eb => eb.between('workDay', from, to))
+    .where(eb => eb.between(UNINDEXED_WORK_DAY, from, to))
     .execute();
 }
 

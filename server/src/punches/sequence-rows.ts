@@ -1,5 +1,5 @@
 import { LOOK_BACK } from '@paband/core/attendance/rejudge';
-import type { Instant } from '@paband/core/time/dates';
+import type { Instant, LocalDate } from '@paband/core/time/dates';
 import { chunk, groupBy } from 'es-toolkit';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { prepare, type CompanyDb } from '../database/company-db';
@@ -7,6 +7,9 @@ import type { Tables } from '../database/tables';
 import { SEQUENCE_COLUMNS, SEQUENCE_REASONS, type Restanding, type SequenceRow } from './standing';
 
 const IDS_PER_UPDATE = 500;
+
+/** Keeps the planner off the index by day, where it would read the whole company's punches. */
+export const UNINDEXED_WORK_DAY = sql<LocalDate>`"workDay" || ''`;
 
 type SequenceQuery = SelectQueryBuilder<Tables, 'punches', SequenceRow>;
 

@@ -5,11 +5,11 @@ import { boardGroups } from '@paband/core/attendance/board';
 import { summarizeDay, type DaySummary } from '@paband/core/attendance/days';
 import { addDays, instantAt, localDate } from '@paband/core/time/dates';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { withinReach } from '../access/reach';
 import { mapPage, queryPage, slicePage } from '../database/paging';
 import type { Call, Visit } from '../http/route';
 import type { PunchRow } from '../punches/tables';
 import { boardEntries, listedPunches, type BoardEntries, type BoardEntry } from './board-memory';
+import { onWorkDays } from './counted-punches';
 import { assertFilterInReach, byName, peopleInReach, type People } from './people-in-reach';
 
 type BoardCall = Visit & { query: BoardFilter };
@@ -41,6 +41,17 @@ function onBoard({ query, now }: BoardCall): Expression<SqlBool> {
     and "workDay" <= ${addDays(today, 1)}`;
 }
 
+/** Found by employee, so that a team's board does not read every row of the company's day. */
+function madeByFew(call: BoardCall): Expression<SqlBool> {
+  const date = call.query.date ?? localDate(call.now);
+  const theirs = call.db
+    .selectFrom('punches')
+    .select('id')
+    .where('employeeId', 'in', peopleInReach(call, 'attendance').select('id'))
+    .where(onWorkDays({ from: addDays(date, -1), to: addDays(date, 1) }));
+  return sql`"id" in ${theirs}`;
+}
+
 function pageOfDay(
   call: Call<typeof getBoard>,
 ): Promise<Page<Pick<PunchRow, 'id' | 'employeeId'>>> {
@@ -48,10 +59,10 @@ function pageOfDay(
   let punches = db
     .selectFrom('punches')
     .select(['id', 'employeeId', 'workDay', 'at'])
-    .where(onBoard(call))
-    .where(withinReach(caller, 'punches.employeeId', 'attendance'));
-  if (query.employeeId) punches = punches.where('employeeId', '=', query.employeeId);
-  if (query.locationId) {
+    .where(onBoard(call));
+  if (caller.kind !== 'admin' || query.employeeId) {
+    punches = punches.where(madeByFew(call));
+  } else if (query.locationId) {
     const based = db
       .selectFrom('employees')
       .select('id')

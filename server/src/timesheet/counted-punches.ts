@@ -12,6 +12,7 @@ import {
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { fromJson, type Json } from '../database/columns';
 import type { CompanyDb } from '../database/company-db';
+import { UNINDEXED_WORK_DAY } from '../punches/sequence-rows';
 
 type Packed = [type: PunchType, at: Instant, pinnedDay?: LocalDate];
 
@@ -19,13 +20,10 @@ type Packed = [type: PunchType, at: Instant, pinnedDay?: LocalDate];
 const packed = sql<Json<Packed[]>>`'[' || string_agg(
   '["' || "type" || '",' || "at" || coalesce(',"' || "pinnedDay" || '"', '') || ']', ',') || ']'`;
 
-/**
- * For a few employees' punches. The bounds on `at` lead into the index by employee and time, and
- * `|| ''` keeps the planner off the one by day, where it would read the whole company's.
- */
+/** For a few employees' punches. The bounds on `at` lead into the index by employee and time. */
 export function onWorkDays({ from, to }: DateRange): Expression<SqlBool> {
   return sql`"at" between ${instantAt(from) - DAY} and ${instantAt(to) + LOOK_BACK}
-    and "workDay" || '' between ${from} and ${to}`;
+    and ${UNINDEXED_WORK_DAY} between ${from} and ${to}`;
 }
 
 /** The punches that count, from one work day before the range to one after. Their ids are blank. */

@@ -8,6 +8,7 @@ import { mapPage, queryPage } from '../database/paging';
 import type { Tables } from '../database/tables';
 import type { Call, Visit } from '../http/route';
 import { presentPunch } from '../punches/present-punch';
+import { UNINDEXED_WORK_DAY } from '../punches/sequence-rows';
 import { employeeNameIn } from './names';
 import { assertFilterInReach } from './people-in-reach';
 
@@ -35,8 +36,8 @@ export async function pageOfPunchesInReview(
     .select(employeeNameIn('punches'));
   await assertFilterInReach(call);
   if (employeeId) punches = punches.where('employeeId', '=', employeeId);
-  if (from) punches = punches.where('workDay', '>=', from);
-  if (to) punches = punches.where('workDay', '<=', to);
+  if (from) punches = punches.where(UNINDEXED_WORK_DAY, '>=', from);
+  if (to) punches = punches.where(UNINDEXED_WORK_DAY, '<=', to);
   // Ordered by work day, SQLite would walk every punch in that index to find the few in review.
   const page = await queryPage(punches, call.query, { at: 'integer', id: 'text' });
   return mapPage(page, row => presentPunch(row, row.employeeName));

@@ -26,6 +26,7 @@ export async function createScheduleTables(schema: SchemaModule): Promise<void> 
     indexes: [
       ['employeeId', 'to', 'id'],
       ['status', 'to', 'id'],
+      ['to', 'id'],
     ],
   });
 }
