@@ -2,7 +2,7 @@ import type { CompanyDb, CompanyTable } from '../database/company-db';
 import type { Visit } from '../http/route';
 import type { MediaStore } from '../media/media-store';
 import { lockCompany } from './locks';
-import { companyTables, deleteInBatches } from './table-layouts';
+import { companyTables, deleteInBatches, type TableLayout } from './table-layouts';
 
 const FILES_AT_ONCE = 50;
 
@@ -19,6 +19,9 @@ const LAST_TO_GO: CompanyTable[] = [
   'samples',
   'auditEntries',
 ];
+
+/** As they lie on the disk. In the order of their random ids, each would rewrite pages of its own. */
+const PUNCHES_BY_DAY: TableLayout = { name: 'punches', key: ['companyId', 'workDay', 'at', 'id'] };
 
 async function eraseMedia(db: CompanyDb, media: MediaStore): Promise<void> {
   for (;;) {
@@ -38,7 +41,8 @@ export async function eraseCompany({ services, db, caller }: Visit): Promise<voi
   await eraseMedia(db, services.media);
   await db.deleteFrom('sessions').where('id', '<>', caller.sessionId).execute();
   for (const table of await companyTables(services.database)) {
-    if (!LAST_TO_GO.includes(table.name)) await deleteInBatches(db, table);
+    if (LAST_TO_GO.includes(table.name)) continue;
+    await deleteInBatches(db, table.name === 'punches' ? PUNCHES_BY_DAY : table);
   }
   const arrivedMeanwhile = await db.transaction(async tx => {
     await lockCompany(tx);

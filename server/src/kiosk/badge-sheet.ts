@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { printBadges } from '@paband/core/api/badges';
 import { chunk } from 'es-toolkit';
 import type { BitMatrix } from 'qrcode';
@@ -86,10 +87,12 @@ export async function badgeSheet(call: Call<typeof printBadges>): Promise<Downlo
     name: 'badges',
     size: 'A4',
     pages: chunk(employees, ACROSS * DOWN),
-    drawPage: (page, some) =>
-      some.forEach(({ id, name, code }, place) => {
+    async drawPage(page, some) {
+      for (const [place, { id, name, code }] of some.entries()) {
         const { modules } = qrcode.create(found(tokens.get(id)));
         drawCard(page, { companyName: company.name, name, code, modules }, place);
-      }),
+        await nextTurn();
+      }
+    },
   });
 }

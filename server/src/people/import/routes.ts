@@ -4,6 +4,8 @@ import {
   importEmployees,
   type ImportColumn,
 } from '@paband/core/api/employee-import';
+import type { SpreadsheetFormat } from '@paband/core/api/spreadsheets';
+import { memoize } from 'es-toolkit';
 import PQueue from 'p-queue';
 import { invalidField, Problem } from '../../http/problem';
 import { route, type Route } from '../../http/route';
@@ -20,6 +22,18 @@ const TEMPLATE_ROWS = 1000;
 // A full file takes many times its size in memory, so each server works on one at a time.
 const imports = new PQueue({ concurrency: 1 });
 
+const templateIn = memoize((format: SpreadsheetFormat) =>
+  spreadsheetDownload(format, {
+    name: 'employees',
+    columns: IMPORT_COLUMNS.map(title => ({
+      title,
+      kind: 'text',
+      value: () => (KEPT_AS_TYPED.includes(title) ? '' : null),
+    })),
+    rows: format === 'xlsx' ? Array.from({ length: TEMPLATE_ROWS }) : [],
+  }),
+);
+
 export const importRoutes: Route[] = [
   route(importEmployees, async call => {
     const { files } = await readUpload(call.request, { files: 1, totalBytes: 10 * MEGABYTE });
@@ -30,15 +44,5 @@ export const importRoutes: Route[] = [
     return imports.add(() => importFile(call, file.bytes, call.query.dryRun));
   }),
 
-  route(getImportTemplate, ({ query }) =>
-    spreadsheetDownload(query.format, {
-      name: 'employees',
-      columns: IMPORT_COLUMNS.map(title => ({
-        title,
-        kind: 'text',
-        value: () => (KEPT_AS_TYPED.includes(title) ? '' : null),
-      })),
-      rows: query.format === 'xlsx' ? Array.from({ length: TEMPLATE_ROWS }) : [],
-    }),
-  ),
+  route(getImportTemplate, ({ query }) => templateIn(query.format)),
 ];
