@@ -1,16 +1,15 @@
 export const PAISA_PER_RUPEE = 100;
 
-// A month of minutes times a rate cut off here is still right to well under a rupee.
-const RATE_DECIMALS = 5;
+export const MOST_RATE_DECIMALS = 8;
 
 /** "Rs 60,000", "Rs 12.50" or "-Rs 400". */
 export function formatRupees(paisa: number): string {
   return format(paisa, 2);
 }
 
-/** A day or minute rate, with enough decimals to check its line by hand: "Rs 4.16667". */
+/** A day or minute rate that `workingOf` has shortened, with all of its decimals: "Rs 4.167". */
 export function formatRate(paisa: number): string {
-  return format(paisa, RATE_DECIMALS);
+  return format(paisa, MOST_RATE_DECIMALS);
 }
 
 function format(paisa: number, decimals: number): string {

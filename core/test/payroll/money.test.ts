@@ -13,9 +13,5 @@ test.each([
 });
 
 test('a rate keeps the decimals that it needs', () => {
-  expect([200_000, 625, 200_000 / 480].map(formatRate)).toEqual([
-    'Rs 2,000',
-    'Rs 6.25',
-    'Rs 4.16667',
-  ]);
+  expect([200_000, 625, 416.7].map(formatRate)).toEqual(['Rs 2,000', 'Rs 6.25', 'Rs 4.167']);
 });

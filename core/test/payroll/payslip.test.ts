@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import Fraction from 'fraction.js';
 import { expect, test } from 'vitest';
 import { summarizeDays } from '@paband/core/attendance/days';
 import type { TimedPunch } from '@paband/core/attendance/sequence';
@@ -6,6 +7,7 @@ import { BASIS_DAYS, DEFAULT_PAYROLL_RULE, LATE_POLICIES } from '@paband/core/pa
 import { formatRate } from '@paband/core/payroll/money';
 import { computePayslip, type PayslipInput } from '@paband/core/payroll/payslip';
 import { paidPeriod, regularPeriod, type Period } from '@paband/core/payroll/periods';
+import { workingOf } from '@paband/core/payroll/working';
 import { anyCalendar, anyPunches, SEEDED } from '../support/arbitraries';
 import { AFTER_ALL_CASES, calendarOfCase, PAYROLL_CASES } from '../support/cases';
 import { calendarOf, OFFICE, punches } from '../support/workplace';
@@ -125,10 +127,30 @@ test('minutes on a day of no scheduled length are counted but not priced', () =>
   });
 });
 
+test.each([
+  [60_000, '18:01', 2, ['Rs 2,000', 'Rs 4']],
+  [50_000, '18:30', 2, ['Rs 1,666.67', 'Rs 3.47']],
+  [50_000, '23:00', 2, ['Rs 1,666.667', 'Rs 3.472']],
+  [48_000, '18:15', 1.15, ['Rs 1,600', 'Rs 3.34']],
+])('on Rs %i, overtime until %s at × %d needs the rates %j', (rupees, out, otMultiplier, rates) => {
+  const salaryPaisa = rupees * 100;
+  const figures = payslip(
+    { salaryPaisa, rule: { ...DEFAULT_PAYROLL_RULE, otMultiplier } },
+    punches('in 2026-11-02T09:00', `out 2026-11-02T${out}`),
+  );
+  const working = workingOf({ ...figures, monthlySalaryPaisa: salaryPaisa });
+  expect(working.lines.map(({ terms }) => formatRate(terms[0]!.ratePaisa))).toEqual(rates);
+  expect([working.dayRatePaisa, working.minuteRates[0]!.ratePaisa].map(formatRate)).toEqual(rates);
+});
+
 test('the net is the sum of whole-rupee lines, each of which its printed working explains', () => {
   const anyInput = fc.record({
     calendar: anyCalendar,
-    salaryPaisa: fc.nat(100_000_000),
+    // Round salaries are the ones whose lines end in exactly half a rupee.
+    salaryPaisa: fc.oneof(
+      fc.nat(100_000_000),
+      fc.nat(200).map(thousands => thousands * 100_000),
+    ),
     oneOffs: fc.array(
       fc.record({
         label: fc.constant('Advance'),
@@ -144,11 +166,12 @@ test('the net is the sum of whole-rupee lines, each of which its printed working
       cutoffDay: fc.integer({ min: 1, max: 28 }),
     }),
   });
-  const printed = (ratePaisa: number) => Number(formatRate(ratePaisa).replace(/Rs |,/g, ''));
+  const printed = (ratePaisa: number) => new Fraction(formatRate(ratePaisa).replace(/Rs |,/g, ''));
   fc.assert(
     fc.property(anyInput, anyPunches, (input, made) => {
-      const { lines, netPaisa } = payslip(input, made);
-      expect(netPaisa).toBe(
+      const figures = payslip(input, made);
+      const { lines } = workingOf({ ...figures, monthlySalaryPaisa: input.salaryPaisa });
+      expect(figures.netPaisa).toBe(
         Math.max(
           0,
           lines.reduce((sum, line) => sum + line.amountPaisa, 0),
@@ -157,11 +180,12 @@ test('the net is the sum of whole-rupee lines, each of which its printed working
       for (const { kind, amountPaisa, terms } of lines) {
         const rupees = Math.abs(amountPaisa) / 100;
         const byHand = terms.reduce(
-          (sum, term) => sum + term.quantity * printed(term.ratePaisa) * term.multiplier,
-          0,
+          (sum, term) =>
+            sum.add(printed(term.ratePaisa).mul(term.quantity).mul(String(term.multiplier))),
+          new Fraction(0),
         );
         expect(rupees % 1).toBe(0);
-        if (kind !== 'one_off') expect(Math.abs(byHand - rupees)).toBeLessThan(1);
+        if (kind !== 'one_off') expect(byHand.round().valueOf()).toBe(rupees);
       }
     }),
     SEEDED,

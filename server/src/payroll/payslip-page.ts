@@ -48,7 +48,7 @@ function describeTerm({ quantity, unit, ratePaisa, multiplier }: PayslipTerm): s
 
 /** One page, unless the payslip has unusually many lines. */
 export function payslipPages(companyName: string, payslip: Payslip): PayslipPage[] {
-  const rows = payslip.lines.flatMap((line): Row[] => {
+  const rows = workingOf(payslip).lines.flatMap((line): Row[] => {
     const [working, ...more] = line.terms.map(describeTerm);
     return [{ line, working }, ...more.map(term => ({ working: `+ ${term}` }))];
   });

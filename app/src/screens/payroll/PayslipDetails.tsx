@@ -12,10 +12,10 @@ import { formatExactRate, formatQuantity, formatWorking } from './words';
 
 function Lines({ payslip }: { payslip: Payslip }): ReactElement {
   const { t } = useTranslation('payroll');
-  const { shortfallPaisa } = workingOf(payslip);
+  const { lines, shortfallPaisa } = workingOf(payslip);
   return (
     <Card>
-      {payslip.lines.map(({ kind, label, terms, amountPaisa }, index) => (
+      {lines.map(({ kind, label, terms, amountPaisa }, index) => (
         <KeyValue
           key={index}
           label={label ?? t(`payslip.line.${kind}`)}

@@ -17,7 +17,7 @@ export function formatExactRate(paisa: number): string {
   return i18n.t('format.rupees', { amount: formatRate(paisa).replace('Rs ', '') });
 }
 
-/** "5 min × Rs 4.16667 × 1.5" */
+/** "5 min × Rs 4.17 × 1.5" */
 export function formatWorking(terms: PayslipTerm[]): string {
   return terms
     .map(({ quantity, unit, ratePaisa, multiplier }) => {
