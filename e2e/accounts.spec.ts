@@ -13,7 +13,7 @@ import { DESKTOP, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { expectSignedIn, signInAs, submitSignIn } from './support/sign-in';
 
-test('check 1: signing up leads to a checklist with nothing done', async ({ page }) => {
+test('signing up leads to a checklist with nothing done', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Welcome to Paband' })).toBeVisible();
   await inspect(page, 'sign-in');

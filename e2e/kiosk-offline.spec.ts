@@ -19,7 +19,7 @@ import { press, shown } from './support/controls';
 import { inspect } from './support/inspect';
 import { Tablet } from './support/kiosk';
 
-test('check 6 offline: the punch syncs later, and a new badge that proves good reaches the manager', async ({
+test('an offline kiosk punch syncs later, and a new badge that proves good reaches the manager', async ({
   page,
   company,
 }) => {

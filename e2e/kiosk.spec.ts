@@ -26,7 +26,7 @@ function headingThreeSecondsAfterAnswer() {
   });
 }
 
-test('check 6: a badge and a face make a kiosk punch, and the old badge is not valid once regenerated', async ({
+test('a badge and a face make a kiosk punch, and the old badge is not valid once regenerated', async ({
   page,
   context,
   company,

@@ -14,7 +14,7 @@ async function chooseFile(page: Page, button: string, text: string) {
   await chooser.setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
-test('check 2: a CNIC of 12 digits is refused, and once fixed an invite code is shown', async ({
+test('a CNIC of 12 digits is refused, and once fixed an invite code is shown', async ({
   page,
   context,
   company,

@@ -24,7 +24,7 @@ const test = base.extend({
   },
 });
 
-test('check 8: in at 09:25 and out at 18:30 is 485 min worked, 15 late and 5 overtime', async ({
+test('in at 09:25 and out at 18:30 is 485 min worked, 15 late and 5 overtime', async ({
   page,
   company,
 }) => {
@@ -53,7 +53,7 @@ test('check 8: in at 09:25 and out at 18:30 is 485 min worked, 15 late and 5 ove
   await expect(shown(page, '8h 5m (485 min)')).toBeVisible();
 });
 
-test('check 10: a manager approves a requested 18:00 out, and the day shows 480 min', async ({
+test('a manager approves a requested 18:00 out, and the day shows 480 min', async ({
   page,
   company,
 }) => {
