@@ -1,5 +1,6 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
+import { skipTestsOf } from './skipping';
 
 // Photos and voices of real people are third-party data, so they live beside the repository.
 const SHARED = path.resolve(import.meta.dirname, '../../shared');
@@ -19,8 +20,5 @@ export function sharedEntries(...parts: string[]): string[] {
 /** Whether tests that need this folder must be skipped. In CI a missing folder is an error. */
 export function lacksSharedData(folder: 'faces' | 'voices'): boolean {
   if (existsSync(sharedPath(folder))) return false;
-  const reason = `../shared/${folder} is missing`;
-  if (process.env.CI) throw new Error(`${reason}, and CI may not skip tests`);
-  console.warn(`Skipping the tests that need real ${folder}: ${reason}.`);
-  return true;
+  return skipTestsOf(`real ${folder}`, `../shared/${folder} is missing`);
 }

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, assert, beforeAll } from 'vitest';
 import { sharedPath } from '../../../dev/shared-data';
+import { skipTestsOf } from '../../../dev/skipping';
 import { buildVoice } from '../../../scripts/build/voice';
 import type { Matcher } from '../../src/verification/matcher';
 import { createVoiceMatcher } from '../../src/verification/voice/voice-matcher';
@@ -39,9 +40,7 @@ export async function templateOf(matcher: Matcher, speaker: string, numbers = [1
 
 export function lacksFfmpeg() {
   if (spawnSync('ffmpeg', ['-version']).status === 0) return false;
-  if (process.env.CI) throw new Error('ffmpeg is missing, and CI may not skip tests');
-  console.warn('Skipping the tests that make recordings: ffmpeg is missing.');
-  return true;
+  return skipTestsOf('recordings in each format', 'ffmpeg is missing');
 }
 
 /** Converts a file, or makes sound from one of ffmpeg's generators. */

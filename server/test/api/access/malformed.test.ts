@@ -1,10 +1,11 @@
 import { pathWith } from '@paband/core/api/endpoint';
 import { expect, test } from 'vitest';
+import { endpointOf } from '../../../../dev/endpoint-of';
 import type { ApiInput } from '../../../../dev/api-client';
 import { BROKEN_BODIES, spoiledRequests } from './malformed';
 import { rightfulCaller, ROUTES, type CallerName } from './outcomes';
 import { validPunch } from './requests';
-import { endpointOf, useStage } from './stage';
+import { useStage } from './stage';
 
 const { server, places, clientOf, requestFor, attempt, rewind } = useStage();
 

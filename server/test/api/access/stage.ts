@@ -1,18 +1,13 @@
 import { beforeAll } from 'vitest';
 import type { ApiInput, ApiReply } from '../../../../dev/api-client';
 import { copyFonts } from '../../../../scripts/build/fonts';
-import { allRoutes } from '../../../src/http/all-routes';
+import { endpointOf } from '../../../../dev/endpoint-of';
 import type { MediaStore } from '../../../src/media/media-store';
 import { useTestServer } from '../../support/test-server';
 import { takeCheckpoint } from './checkpoint';
 import type { CallerName, Outcome } from './outcomes';
 import { validRequests } from './requests';
 import { buildWorkplace, type Workplace } from './workplace';
-
-export function endpointOf(route: string) {
-  const name = route.replace(/{(\w+)}/g, ':$1');
-  return allRoutes.find(({ endpoint }) => `${endpoint.method} ${endpoint.path}` === name)!.endpoint;
-}
 
 function outcomeOf({ status, body = {} }: ApiReply): Outcome {
   if (status >= 300) return status;
