@@ -1,7 +1,7 @@
 import { copyFile, pickFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 
-import { SPREADSHEET_TYPES, UNKNOWN_TYPE } from './media-types';
+import { IMPORTABLE_TYPES, UNKNOWN_TYPE } from './media-types';
 import { makeScratchFolder } from './scratch';
 import type { Files } from './types';
 
@@ -14,7 +14,7 @@ export const files: Files = {
   },
 
   async pickSpreadsheet() {
-    const [picked] = await pickFile({ mimeTypes: SPREADSHEET_TYPES });
+    const [picked] = await pickFile({ mimeTypes: IMPORTABLE_TYPES });
     if (!picked) return null;
     const folder = await makeScratchFolder();
     try {

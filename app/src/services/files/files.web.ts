@@ -1,4 +1,4 @@
-import { SPREADSHEET_TYPES, UNKNOWN_TYPE } from './media-types';
+import { IMPORTABLE_TYPES, UNKNOWN_TYPE } from './media-types';
 import { toBlob } from './to-blob';
 import type { Files } from './types';
 
@@ -17,7 +17,7 @@ export const files: Files = {
   async pickSpreadsheet() {
     const input = document.createElement('input');
     input.type = 'file';
-    input.accept = ['.csv', '.xlsx', ...SPREADSHEET_TYPES].join();
+    input.accept = ['.csv', '.xlsx', ...IMPORTABLE_TYPES].join();
     await new Promise(resolve => {
       input.addEventListener('change', resolve);
       input.addEventListener('cancel', resolve);

@@ -1,8 +1,9 @@
+import { SPREADSHEET_TYPES } from '@paband/core/api/spreadsheets';
+
 export const UNKNOWN_TYPE = 'application/octet-stream';
 
-export const SPREADSHEET_TYPES = [
-  'text/csv',
-  // Android's own name for CSV.
+/** The last is Android's own name for CSV. */
+export const IMPORTABLE_TYPES = [
+  ...Object.values(SPREADSHEET_TYPES),
   'text/comma-separated-values',
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
