@@ -11,7 +11,6 @@ import {
   press,
   requestsTo,
   see,
-  seeState,
   setSignal,
   sleepFor,
   submitSignIn,
