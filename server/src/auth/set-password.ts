@@ -2,7 +2,7 @@ import type { changePassword, SignedIn } from '@paband/core/api/auth';
 import { recordAudit } from '../audit/record';
 import { lockEmployee } from '../company/locks';
 import type { CompanyDb } from '../database/company-db';
-import { invalidField, Problem } from '../http/problem';
+import { invalidField, refusedField, type Problem } from '../http/problem';
 import type { Arrival, Call, Visit } from '../http/route';
 import { startTrackingIfAble } from '../people/tracking';
 import { limitFailures } from './attempts';
@@ -12,7 +12,7 @@ import { admitUser } from './sessions';
 import { userWithId } from './users';
 
 function codeRefusal(): Problem {
-  return new Problem(422, 'code_invalid', { errors: { code: 'code_invalid' } });
+  return refusedField('code', 'code_invalid');
 }
 
 /** Every other way into the account ends with the old password. */

@@ -1,3 +1,6 @@
+/** The length of an `in` list, well within what either database can bind. */
+export const IDS_PER_QUERY = 500;
+
 /** SQLite cannot bind booleans, so both databases hold them as 0 or 1. */
 export type Bit = 0 | 1;
 

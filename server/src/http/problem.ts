@@ -24,6 +24,11 @@ export function invalidField(field: string, code: MessageCode, values?: MessageV
   return new Problem(422, 'invalid_input', { errors: { [field]: code }, values });
 }
 
+/** A refusal with a code of its own, which a form shows at this field. */
+export function refusedField(field: string, code: MessageCode): Problem {
+  return new Problem(422, code, { errors: { [field]: code } });
+}
+
 export function found<T>(record: T | null | undefined): T {
   if (record === undefined || record === null) throw new Problem(404, 'not_found');
   return record;

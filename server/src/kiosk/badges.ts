@@ -1,9 +1,8 @@
 import { chunk } from 'es-toolkit';
+import { IDS_PER_QUERY } from '../database/columns';
 import type { CompanyDb } from '../database/company-db';
 import type { Keys } from '../secrets/keys';
 import { seal, unseal } from '../secrets/seal';
-
-const IDS_PER_QUERY = 500;
 
 /** The token is kept, encrypted, so that a badge can be shown and printed again. */
 export function sealToken(keys: Keys, employeeId: string, qrToken: string): string {

@@ -6,7 +6,7 @@ import type { TimedPunch } from '@paband/core/attendance/sequence';
 import { DAY, toIso, type Instant } from '@paband/core/time/dates';
 import { companyFacts } from '../company/facts';
 import type { CompanyDb } from '../database/company-db';
-import { Problem } from '../http/problem';
+import { Problem, refusedField } from '../http/problem';
 import type { Call } from '../http/route';
 import { selectSequence } from '../punches/sequence-rows';
 import { shiftSourcesOf } from '../schedules/calendars';
@@ -40,7 +40,7 @@ export async function fileMissedScan(call: Call<typeof reportScan>): Promise<Cor
   const at = Math.min(Date.parse(body.requestedAt), now);
   const holder = await badgeHolderAt(db, body.qrToken, at);
   if (!holder?.valid) {
-    throw new Problem(422, 'invalid_badge', { errors: { qrToken: 'invalid_badge' } });
+    throw refusedField('qrToken', 'invalid_badge');
   }
   const { employeeId } = holder;
 

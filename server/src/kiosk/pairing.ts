@@ -8,7 +8,7 @@ import { findCode, issueCode, spendCode } from '../auth/codes';
 import { presentDevice } from '../auth/present-account';
 import { openSession } from '../auth/sessions';
 import { holdCompany } from '../company/locks';
-import { Problem } from '../http/problem';
+import { refusedField, type Problem } from '../http/problem';
 import type { Call } from '../http/route';
 import { checkPlacement } from '../people/employee-checks';
 import { readWorkplace } from '../people/workplace';
@@ -20,7 +20,7 @@ interface Offer extends Pick<DeviceRow, 'locationId' | 'pinHash'> {
 }
 
 function codeRefusal(): Problem {
-  return new Problem(422, 'pairing_code_invalid', { errors: { code: 'pairing_code_invalid' } });
+  return refusedField('code', 'pairing_code_invalid');
 }
 
 export async function offerPairing(

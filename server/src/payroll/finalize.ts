@@ -5,7 +5,7 @@ import { chunk, partition, pick } from 'es-toolkit';
 import { recordAudit } from '../audit/record';
 import { readCompanyFacts } from '../company/facts';
 import { lockCompany } from '../company/locks';
-import { toJson } from '../database/columns';
+import { IDS_PER_QUERY, toJson } from '../database/columns';
 import type { CompanyDb } from '../database/company-db';
 import { Problem } from '../http/problem';
 import type { Call } from '../http/route';
@@ -25,8 +25,6 @@ interface Run {
   calculation: Calculation;
   drafts: Draft[];
 }
-
-const IDS_PER_QUERY = 500;
 
 async function finalizedAlready(
   db: CompanyDb,

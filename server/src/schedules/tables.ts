@@ -11,7 +11,7 @@ export interface ScheduleRow {
   archived: Bit;
 }
 
-export interface HolidayRow {
+interface HolidayRow {
   companyId: string;
   id: string;
   date: LocalDate;

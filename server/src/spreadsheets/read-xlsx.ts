@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { Problem } from '../http/problem';
@@ -57,7 +57,7 @@ async function extentOf(xml: Buffer): Promise<{ rows: number; columns: number }>
     extent.rows = Math.max(extent.rows + (tag === 'row' ? 1 : 0), place?.row ?? 0);
     extent.columns = Math.max(extent.columns, column);
     assertExtent(extent.rows, extent.rows * extent.columns);
-    if ((tags += 1) % TAGS_PER_TURN === 0) await setImmediate();
+    if ((tags += 1) % TAGS_PER_TURN === 0) await nextTurn();
   }
   return extent;
 }

@@ -18,7 +18,7 @@ export interface CorrectionRow {
   createdAt: Instant;
 }
 
-export interface DayConfirmationRow {
+interface DayConfirmationRow {
   companyId: string;
   date: LocalDate;
   employeeId: string;

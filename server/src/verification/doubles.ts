@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { scorePasses } from '@paband/core/attendance/verification';
 import { orderBy } from 'es-toolkit';
 import type { CompanyDb } from '../database/company-db';
@@ -36,7 +36,7 @@ export async function findDoubles(
     }
     after = rows[TEMPLATES_PER_QUERY - 1]?.employeeId;
     // SQLite answers without leaving the event loop, and punches must not wait for this search.
-    await setImmediate();
+    await nextTurn();
   }
   return orderBy(alike, ['score'], ['desc'])
     .slice(0, MAX_DOUBLES)

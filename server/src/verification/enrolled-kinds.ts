@@ -1,8 +1,7 @@
 import type { BiometricKind } from '@paband/core/attendance/vocabulary';
 import { chunk } from 'es-toolkit';
+import { IDS_PER_QUERY } from '../database/columns';
 import type { CompanyDb } from '../database/company-db';
-
-const IDS_PER_QUERY = 500;
 
 /** What each of these employees has enrolled. Someone who has enrolled nothing has no entry. */
 export async function enrolledKinds(

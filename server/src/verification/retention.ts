@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DAY, HOUR, type Instant } from '@paband/core/time/dates';
 import { LAST_SYNC_WINDOW } from '../auth/authenticate';
 import { holdCompany, lockEmployee } from '../company/locks';
@@ -106,6 +106,6 @@ export async function runRetention(services: Services): Promise<void> {
       log.error({ err, companyId }, "A company's retention run failed");
     }
     // SQLite answers without leaving the event loop, so requests get their turn here.
-    await setImmediate();
+    await nextTurn();
   }
 }

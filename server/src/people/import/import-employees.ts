@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   REQUIRED_COLUMNS,
   type ImportedEmployee,
@@ -72,7 +72,7 @@ async function hireNewcomers(hiring: Hiring, newcomers: Newcomer[]): Promise<Imp
       some.map(newcomer => newcomer.input),
     );
     items.push(...some.map((newcomer, i) => presentItem(newcomer, hires[i])));
-    await setImmediate();
+    await nextTurn();
   }
   return items.sort((a, b) => a.row - b.row);
 }

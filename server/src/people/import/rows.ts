@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { IMPORT_COLUMNS, type ImportColumn } from '@paband/core/api/employee-import';
 import { employeeInput, type EmployeeInput } from '@paband/core/api/employees';
 import { provenDateOrder } from '@paband/core/input/typed-dates';
@@ -120,7 +120,7 @@ export async function readRows(
       if (Array.isArray(outcome)) faults.push(...outcome);
       else candidates.push(outcome);
     }
-    await setImmediate();
+    await nextTurn();
   }
   return { candidates, faults };
 }
