@@ -1,19 +1,13 @@
-import { readFileSync } from 'node:fs';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { hire } from '../dev/sample-company';
 import { TEST_PIN } from '../dev/sample-kiosk';
 import { pdfPages } from '../server/test/pdf/read-pdf';
 import { expectToast, storedPunches, test } from './support/clock';
-import { field, press, shown } from './support/controls';
+import { download, field, press, shown } from './support/controls';
 import { DESKTOP } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { Tablet } from './support/kiosk';
 import { signInAs } from './support/sign-in';
-
-async function download(page: Page, button: string) {
-  const [file] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
-  return readFileSync(await file.path());
-}
 
 test('an admin shares and prints badges, pairs a tablet, and revokes it without losing its punch', async ({
   page,

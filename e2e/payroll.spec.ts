@@ -1,14 +1,13 @@
-import { readFileSync } from 'node:fs';
 import { enterPunch, listCorrections } from '@paband/core/api/corrections';
 import { addPayLine } from '@paband/core/api/pay-lines';
 import { finalizePayroll, getPayrollRules } from '@paband/core/api/payroll';
 import { listPayslips } from '@paband/core/api/payslips';
 import { regularPeriod } from '@paband/core/payroll/periods';
 import { datesIn, weekdayOf } from '@paband/core/time/dates';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { hire, type SampleCompany } from '../dev/sample-company';
 import { pdfPages } from '../server/test/pdf/read-pdf';
-import { field, press, shown } from './support/controls';
+import { download, field, press, shown } from './support/controls';
 import { DESKTOP, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { signInAs } from './support/sign-in';
@@ -35,15 +34,7 @@ async function workedNovember(company: SampleCompany) {
   return worker;
 }
 
-async function download(page: Page, button: string) {
-  const [file] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
-  return readFileSync(await file.path());
-}
-
-test('check 9: two absent days cost Rs 4,000, and the owner closes the month', async ({
-  page,
-  company,
-}) => {
+test('two absent days cost Rs 4,000, and the owner closes the month', async ({ page, company }) => {
   const worker = await workedNovember(company);
   await page.setViewportSize(DESKTOP);
   await signInAs(page, company.owner);
@@ -118,7 +109,7 @@ test('check 9: two absent days cost Rs 4,000, and the owner closes the month', a
   await inspect(page, 'payroll-export');
 });
 
-test('check 11: a correction in a finalized period is refused, and the payslip appears', async ({
+test('a correction in a finalized period is refused, and the payslip appears', async ({
   page,
   company,
 }) => {

@@ -8,9 +8,10 @@ import { range } from 'es-toolkit';
 import { afterEach, expect, test, vi } from 'vitest';
 import { hire, sampleCompany } from '../../../../dev/sample-company';
 import { CompanyDb } from '../../../src/database/company-db';
+import { refusal } from '../../support/refusal';
 import { useTestServer } from '../../support/test-server';
 import { punch, syncOne, workplace } from '../punches/punching';
-import { addSchedule, NIGHT_HOURS, refused } from '../schedules/support';
+import { addSchedule, NIGHT_HOURS } from '../schedules/support';
 import {
   addLine,
   enter,
@@ -41,14 +42,14 @@ test('finalizing waits for the last night shift to end, and for its clock-out', 
   server.clock.set('2026-12-01T05:59');
   const company = await sampleCompany(server.api, NIGHT_HOURS);
   expect(await tryFinalize(company, { month: '2026-12' })).toMatchObject(
-    refused(409, 'shift_not_ended'),
+    refusal(409, 'shift_not_ended'),
   );
   const worker = await hire(company);
   await enter(company, worker, 'in 2026-11-30T22:00');
-  expect(await tryFinalize(company)).toMatchObject(refused(409, 'shift_not_ended'));
+  expect(await tryFinalize(company)).toMatchObject(refusal(409, 'shift_not_ended'));
 
   server.clock.set('2026-12-01T06:30');
-  expect(await tryFinalize(company)).toMatchObject(refused(409, 'stint_open'));
+  expect(await tryFinalize(company)).toMatchObject(refusal(409, 'stint_open'));
   expect(await preview(company)).toMatchObject({
     obstacle: 'stint_open',
     warnings: [{ code: 'stint_open', date: '2026-11-30' }],
@@ -62,7 +63,7 @@ test('a period stays open to its end although everyone on it has left', async ()
   server.clock.set('2026-11-11T10:00');
   const company = await sampleCompany(server.api);
   const leaver = await hire(company, { leftOn: '2026-11-10' });
-  expect(await tryFinalize(company)).toMatchObject(refused(409, 'shift_not_ended'));
+  expect(await tryFinalize(company)).toMatchObject(refusal(409, 'shift_not_ended'));
 
   server.clock.set('2026-12-01T00:00');
   await finalize(company);
@@ -74,13 +75,13 @@ test('a preview’s digest is refused once a figure has changed, however late', 
   const first = await preview(company);
   await addLine(company, worker, 'Bonus', 100);
   expect(await tryFinalize(company, { digest: first.digest })).toMatchObject(
-    refused(409, 'figures_changed'),
+    refusal(409, 'figures_changed'),
   );
 
   const second = await preview(company);
   justBeforeTheLock(() => addLine(company, worker, 'Another bonus', 100));
   expect(await tryFinalize(company, { digest: second.digest })).toMatchObject(
-    refused(409, 'figures_changed'),
+    refusal(409, 'figures_changed'),
   );
   expect(await db.selectFrom('payslips').select('id').execute()).toEqual([]);
 
@@ -176,7 +177,7 @@ test('a finalized payslip does not change when salary, rules, schedules, holiday
     }),
     await admin.send(createHoliday, { body: { date: '2026-11-09', name: 'Iqbal Day' } }),
   ]) {
-    expect(reply).toMatchObject(refused(409, 'period_locked'));
+    expect(reply).toMatchObject(refusal(409, 'period_locked'));
   }
   expect(await everything()).toEqual(before);
 });

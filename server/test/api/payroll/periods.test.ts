@@ -4,8 +4,9 @@ import { addPayLine, listPayLines, removePayLine } from '@paband/core/api/pay-li
 import { getPayrollRules, listPayPeriods, savePayrollRules } from '@paband/core/api/payroll';
 import { expect, test } from 'vitest';
 import { hire, sampleCompany } from '../../../../dev/sample-company';
+import { refusal } from '../../support/refusal';
 import { useTestServer } from '../../support/test-server';
-import { faultyFields, refused } from '../schedules/support';
+import { faultyFields } from '../schedules/support';
 import { addLine, finalize, issued, NOVEMBER, preview, setRules } from './support';
 
 const server = useTestServer();
@@ -109,7 +110,7 @@ test('one-off lines change the net until the period is finalized', async () => {
   await admin.call(removePayLine, { params: await addLine(company, worker, 'Mistake', 100) });
   expect(await admin.call(addPayLine, { body: bonus })).toEqual(bonus);
   expect(await admin.send(addPayLine, { body: { ...bonus, amountPaisa: 100 } })).toMatchObject(
-    refused(409, 'line_saved_already'),
+    refusal(409, 'line_saved_already'),
   );
   for (const amountPaisa of [0, 150, 1e13, 'much']) {
     expect(faultyFields(await admin.send(addPayLine, { body: { ...bonus, amountPaisa } }))).toEqual(
@@ -130,10 +131,10 @@ test('one-off lines change the net until the period is finalized', async () => {
     },
   ]);
   expect(await admin.send(addPayLine, { body: bonus })).toMatchObject(
-    refused(409, 'period_locked'),
+    refusal(409, 'period_locked'),
   );
   expect(await admin.send(removePayLine, { params: advance })).toMatchObject(
-    refused(409, 'period_locked'),
+    refusal(409, 'period_locked'),
   );
   const actions = (await admin.call(listAuditEntries)).items.map(entry => entry.action);
   expect(actions.filter(action => action.startsWith('pay')).sort()).toEqual([

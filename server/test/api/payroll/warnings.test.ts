@@ -5,9 +5,9 @@ import { expect, test } from 'vitest';
 import { hire, sampleCompany, type SampleCompany } from '../../../../dev/sample-company';
 import { badgeOf, pairKiosk } from '../../../../dev/sample-kiosk';
 import { scriptedSample } from '../../support/scripted-matcher';
+import { refusal } from '../../support/refusal';
 import { pkTime, useTestServer } from '../../support/test-server';
 import { punch, sync, syncOne, workplace } from '../punches/punching';
-import { refused } from '../schedules/support';
 import { addLine, enter, finalize, preview, tryFinalize } from './support';
 
 const server = useTestServer();
@@ -62,7 +62,7 @@ test('each warning names its day, stops finalizing, and goes once it is settled'
   ]);
   const unacknowledged = { acknowledgeWarnings: undefined };
   expect(await tryFinalize(company, unacknowledged)).toMatchObject(
-    refused(409, 'warnings_unacknowledged'),
+    refusal(409, 'warnings_unacknowledged'),
   );
 
   await admin.call(approveCorrection, { params: correction });

@@ -1,9 +1,24 @@
-import { createAssignment, createGroupAssignment, listAssignments, undoAssignment, undoGroupAssignment } from '@paband/core/api/assignments';
+import {
+  createAssignment,
+  createGroupAssignment,
+  listAssignments,
+  undoAssignment,
+  undoGroupAssignment,
+} from '@paband/core/api/assignments';
 import { listAuditEntries } from '@paband/core/api/audit';
 import { expect, test } from 'vitest';
 import { hire, sampleCompany } from '../../../../dev/sample-company';
+import { refusal } from '../../support/refusal';
 import { useTestServer } from '../../support/test-server';
-import { addSchedule, faultyFields, finalize, NIGHT_HOURS, outcomesOf, punchAt, refused, weekOf } from './support';
+import {
+  addSchedule,
+  faultyFields,
+  finalize,
+  NIGHT_HOURS,
+  outcomesOf,
+  punchAt,
+  weekOf,
+} from './support';
 
 const server = useTestServer();
 
@@ -23,9 +38,15 @@ test('an assignment starts today unless dated, and is audited by name', async ()
     status: 201,
     body: { employeeId: worker.id, scheduleId: nights, from: '2026-12-14', to: null },
   });
-  expect(await weekOf(company, worker, '2026-12-10')).toBe('09:00 09:00 09:00 off 22:00 22:00 22:00');
+  expect(await weekOf(company, worker, '2026-12-10')).toBe(
+    '09:00 09:00 09:00 off 22:00 22:00 22:00',
+  );
   const { items } = await admin.call(listAuditEntries);
-  expect(items.find(entry => entry.action === 'assignment_added')?.changes).toContainEqual({ field: 'scheduleId', before: null, after: 'Other' });
+  expect(items.find(entry => entry.action === 'assignment_added')?.changes).toContainEqual({
+    field: 'scheduleId',
+    before: null,
+    after: 'Other',
+  });
 });
 
 test('a planned range and a planned change outlive a change from an earlier date', async () => {
@@ -34,22 +55,32 @@ test('a planned range and a planned change outlive a change from an earlier date
   await assign({ scheduleId: ramadan.id, from: '2026-12-16', to: '2026-12-17' });
   await assign({ scheduleId: company.schedule.id, from: '2026-12-19' });
   await assign({ scheduleId: nights, from: '2026-12-15' });
-  expect(await weekOf(company, worker, '2026-12-14')).toBe('09:00 22:00 08:00 08:00 22:00 09:00 off');
+  expect(await weekOf(company, worker, '2026-12-14')).toBe(
+    '09:00 22:00 08:00 08:00 22:00 09:00 off',
+  );
 });
 
 test('a working day can be swapped for the weekly day off', async () => {
   const { company, worker, nights, assign } = await setUp();
   await assign({ daysOff: true, from: '2026-12-16', to: '2026-12-16' });
   await assign({ scheduleId: nights, everyDay: true, from: '2026-12-20', to: '2026-12-20' });
-  expect(await weekOf(company, worker, '2026-12-14')).toBe('09:00 09:00 off 09:00 09:00 09:00 22:00');
+  expect(await weekOf(company, worker, '2026-12-14')).toBe(
+    '09:00 09:00 off 09:00 09:00 09:00 22:00',
+  );
 });
 
 test('a rotation is given to many at once, and undone for one or for all', async () => {
   const { company, admin, worker, nights } = await setUp();
   const team = [worker, await hire(company), await hire(company)];
   const weeks = () => Promise.all(team.map(one => weekOf(company, one, '2026-12-14')));
-  const rotation = [{ scheduleId: company.schedule.id, days: 1 }, { scheduleId: nights, days: 2 }, { days: 1 }];
-  const { id } = await admin.call(createGroupAssignment, { body: { employeeIds: team.map(one => one.id), rotation, everyDay: true } });
+  const rotation = [
+    { scheduleId: company.schedule.id, days: 1 },
+    { scheduleId: nights, days: 2 },
+    { days: 1 },
+  ];
+  const { id } = await admin.call(createGroupAssignment, {
+    body: { employeeIds: team.map(one => one.id), rotation, everyDay: true },
+  });
   const rotating = '09:00 22:00 22:00 off 09:00 22:00 22:00';
   expect(await weeks()).toEqual([rotating, rotating, rotating]);
 
@@ -63,7 +94,9 @@ test('a rotation is given to many at once, and undone for one or for all', async
 test('the first assignment cannot be undone', async () => {
   const { admin, worker } = await setUp();
   const { items } = await worker.api.call(listAssignments, { params: worker });
-  expect(await admin.send(undoAssignment, { params: { id: worker.id, assignmentId: items[0]?.id } })).toMatchObject(refused(409, 'first_cannot_be_undone'));
+  expect(
+    await admin.send(undoAssignment, { params: { id: worker.id, assignmentId: items[0]?.id } }),
+  ).toMatchObject(refusal(409, 'first_cannot_be_undone'));
 });
 
 test('each fault in an assignment is reported at its own field, and changes nothing', async () => {
@@ -100,15 +133,20 @@ test('a backdated assignment, and undoing it, judge the stored punches again', a
 
 test('the shifts of a finalized period stay, while the open one before it can change', async () => {
   const { company, admin, worker, nights, assign } = await setUp();
-  const swap = await admin.call(createAssignment, { params: worker, body: { scheduleId: nights, from: '2026-11-03', to: '2026-11-03' } });
+  const swap = await admin.call(createAssignment, {
+    params: worker,
+    body: { scheduleId: nights, from: '2026-11-03', to: '2026-11-03' },
+  });
   await finalize(company, '2026-11');
-  const locked = refused(409, 'period_locked');
+  const locked = refusal(409, 'period_locked');
   expect(await assign({ scheduleId: nights, from: '2026-11-30' })).toMatchObject(locked);
   expect(await assign({ scheduleId: nights, from: '2026-10-29' })).toMatchObject(locked);
   expect(await admin.send(undoGroupAssignment, { params: swap })).toMatchObject(locked);
 
   await assign({ scheduleId: nights, from: '2026-10-30', to: '2026-10-31' });
-  expect(await weekOf(company, worker, '2026-10-29')).toBe('09:00 22:00 22:00 off 09:00 22:00 09:00');
+  expect(await weekOf(company, worker, '2026-10-29')).toBe(
+    '09:00 22:00 22:00 off 09:00 22:00 09:00',
+  );
 });
 
 test("a new shift may not cut short a finalized period's last night", async () => {
@@ -117,7 +155,9 @@ test("a new shift may not cut short a finalized period's last night", async () =
   await punchAt(server, worker, 'in', '2026-11-30T22:00');
   await punchAt(server, worker, 'out', '2026-12-01T08:30');
   await finalize(company, '2026-11');
-  expect(await assign({ scheduleId: days.id, from: '2026-12-01' })).toMatchObject(refused(409, 'alters_finalized_day'));
+  expect(await assign({ scheduleId: days.id, from: '2026-12-01' })).toMatchObject(
+    refusal(409, 'alters_finalized_day'),
+  );
   expect((await assign({ scheduleId: days.id, from: '2026-12-02' })).status).toBe(201);
   expect(await outcomesOf(company, worker)).toEqual(['counts', 'counts']);
 });
@@ -130,5 +170,7 @@ test('assignments made at the same moment are all kept', async () => {
     assign(on('2026-12-16')),
     admin.call(createGroupAssignment, { body: { ...on('2026-12-18'), employeeIds: [worker.id] } }),
   ]);
-  expect(await weekOf(company, worker, '2026-12-14')).toBe('22:00 09:00 22:00 09:00 22:00 09:00 off');
+  expect(await weekOf(company, worker, '2026-12-14')).toBe(
+    '22:00 09:00 22:00 09:00 22:00 09:00 off',
+  );
 });

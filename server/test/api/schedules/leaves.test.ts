@@ -1,8 +1,16 @@
-import { approveLeave, cancelLeave, createLeave, listLeaves, rejectLeave, withdrawLeave } from '@paband/core/api/leaves';
+import {
+  approveLeave,
+  cancelLeave,
+  createLeave,
+  listLeaves,
+  rejectLeave,
+  withdrawLeave,
+} from '@paband/core/api/leaves';
 import { expect, test } from 'vitest';
 import { hire, sampleCompany } from '../../../../dev/sample-company';
+import { refusal } from '../../support/refusal';
 import { useTestServer } from '../../support/test-server';
-import { faultyFields, finalize, refused, weekOf } from './support';
+import { faultyFields, finalize, weekOf } from './support';
 
 const server = useTestServer();
 
@@ -23,31 +31,44 @@ test('a request counts once it is approved, as paid or unpaid as the manager say
   expect(await weekOf(company, worker, '2026-12-14')).not.toContain('leave');
 
   await manager.api.call(approveLeave, { params: leave, body: { paid: false } });
-  expect((await worker.api.call(listLeaves)).items).toMatchObject([{ status: 'approved', paid: false }]);
-  expect(await weekOf(company, worker, '2026-12-14')).toBe('09:00 leave leave leave 09:00 09:00 off');
+  expect((await worker.api.call(listLeaves)).items).toMatchObject([
+    { status: 'approved', paid: false },
+  ]);
+  expect(await weekOf(company, worker, '2026-12-14')).toBe(
+    '09:00 leave leave leave 09:00 09:00 off',
+  );
 });
 
 test('a rejection needs a reason, which the employee sees', async () => {
   const { manager, worker, request } = await setUp();
   const params = await request();
-  expect(faultyFields(await manager.api.send(rejectLeave, { params, body: {} }))).toEqual(['reviewNote']);
+  expect(faultyFields(await manager.api.send(rejectLeave, { params, body: {} }))).toEqual([
+    'reviewNote',
+  ]);
   await manager.api.call(rejectLeave, { params, body: { reviewNote: 'Stock count' } });
-  expect((await worker.api.call(listLeaves)).items).toMatchObject([{ status: 'rejected', reviewNote: 'Stock count' }]);
+  expect((await worker.api.call(listLeaves)).items).toMatchObject([
+    { status: 'rejected', reviewNote: 'Stock count' },
+  ]);
 });
 
 test("a manager decides for their team, but not their own leave or a stranger's", async () => {
   const { company, admin, manager, worker } = await setUp();
   const stranger = await hire(company);
-  const enter = (employeeId: string) => manager.api.send(createLeave, { body: { ...DATES, employeeId } });
+  const enter = (employeeId: string) =>
+    manager.api.send(createLeave, { body: { ...DATES, employeeId } });
   expect((await enter(worker.id)).body).toMatchObject({ status: 'approved' });
   expect((await enter(stranger.id)).status).toBe(404);
 
   const theirs = await stranger.api.call(createLeave, { body: DATES });
   expect((await manager.api.send(approveLeave, { params: theirs })).status).toBe(404);
   const own = await manager.api.call(createLeave, { body: DATES });
-  expect(await manager.api.send(approveLeave, { params: own })).toMatchObject(refused(403, 'own_record'));
+  expect(await manager.api.send(approveLeave, { params: own })).toMatchObject(
+    refusal(403, 'own_record'),
+  );
   await admin.call(approveLeave, { params: own });
-  expect(await manager.api.send(cancelLeave, { params: own })).toMatchObject(refused(403, 'own_record'));
+  expect(await manager.api.send(cancelLeave, { params: own })).toMatchObject(
+    refusal(403, 'own_record'),
+  );
 
   const decidable = await manager.api.call(listLeaves, { query: { decidable: true } });
   expect(decidable.items).toMatchObject([{ employeeId: worker.id }]);
@@ -58,13 +79,17 @@ test('only its owner withdraws a request, which frees its dates', async () => {
   const { admin, worker, request } = await setUp();
   const params = await request();
   const overlapping = { body: { employeeId: worker.id, from: '2026-12-17', to: '2026-12-18' } };
-  expect(await admin.send(createLeave, overlapping)).toMatchObject(refused(409, 'leave_already_requested'));
+  expect(await admin.send(createLeave, overlapping)).toMatchObject(
+    refusal(409, 'leave_already_requested'),
+  );
   expect((await admin.send(withdrawLeave, { params })).status).toBe(403);
 
   await worker.api.call(withdrawLeave, { params });
-  expect(await admin.send(approveLeave, { params })).toMatchObject(refused(409, 'leave_not_pending'));
+  expect(await admin.send(approveLeave, { params })).toMatchObject(
+    refusal(409, 'leave_not_pending'),
+  );
   expect(await admin.call(createLeave, overlapping)).toMatchObject({ status: 'approved' });
-  expect(await admin.send(createLeave, overlapping)).toMatchObject(refused(409, 'leave_overlaps'));
+  expect(await admin.send(createLeave, overlapping)).toMatchObject(refusal(409, 'leave_overlaps'));
 });
 
 test('of two who ask or decide at once, one is refused', async () => {
@@ -78,7 +103,9 @@ test('of two who ask or decide at once, one is refused', async () => {
     manager.api.send(rejectLeave, { params, body: { reviewNote: 'Too busy' } }),
   ]);
   expect(replies.map(reply => reply.status).sort()).toEqual([200, 409]);
-  expect((await admin.call(listLeaves)).items).toEqual([replies.find(reply => reply.status === 200)?.body]);
+  expect((await admin.call(listLeaves)).items).toEqual([
+    replies.find(reply => reply.status === 200)?.body,
+  ]);
 });
 
 test('finalized days keep their leave, while the days after them can be cancelled', async () => {
@@ -88,13 +115,17 @@ test('finalized days keep their leave, while the days after them can be cancelle
   await admin.call(approveLeave, { params });
   await finalize(company, '2026-11');
 
-  const locked = refused(409, 'period_locked');
-  expect(await worker.api.send(createLeave, { body: { from: '2026-10-31', to: '2026-11-02' } })).toMatchObject(locked);
+  const locked = refusal(409, 'period_locked');
+  expect(
+    await worker.api.send(createLeave, { body: { from: '2026-10-31', to: '2026-11-02' } }),
+  ).toMatchObject(locked);
   expect(await admin.send(approveLeave, { params: waiting })).toMatchObject(locked);
   await admin.call(rejectLeave, { params: waiting, body: { reviewNote: 'Already paid' } });
   expect(await admin.send(cancelLeave, { params })).toMatchObject(locked);
   await admin.call(cancelLeave, { params, body: { from: '2026-12-02' } });
-  expect(await weekOf(company, worker, '2026-11-30')).toBe('leave leave 09:00 09:00 09:00 09:00 off');
+  expect(await weekOf(company, worker, '2026-11-30')).toBe(
+    'leave leave 09:00 09:00 09:00 09:00 off',
+  );
 });
 
 test('cancelled leave no longer counts, and stays in a list that is paged latest first', async () => {

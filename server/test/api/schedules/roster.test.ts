@@ -6,8 +6,9 @@ import { getRoster, getRosterCover } from '@paband/core/api/roster';
 import { expect, test } from 'vitest';
 import type { ApiInput } from '../../../../dev/api-client';
 import { hire, sampleCompany, SHOP } from '../../../../dev/sample-company';
+import { refusal } from '../../support/refusal';
 import { useTestServer } from '../../support/test-server';
-import { addSchedule, faultyFields, finalize, refused, weekOf } from './support';
+import { addSchedule, faultyFields, finalize, weekOf } from './support';
 
 const server = useTestServer();
 
@@ -96,7 +97,7 @@ test('a date has one holiday, which may be in the past but not in a finalized pe
   expect(faultyFields(await add('2026-11-08', 2))).toEqual(['date']);
 
   await finalize(company, '2026-11');
-  const locked = refused(409, 'period_locked');
+  const locked = refusal(409, 'period_locked');
   expect(await add('2026-10-31', 2)).toMatchObject(locked);
   expect(await admin.send(removeHoliday, { params: iqbal })).toMatchObject(locked);
   await add('2026-10-31');

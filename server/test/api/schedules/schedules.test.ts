@@ -15,6 +15,7 @@ import {
   sampleCompany,
   type SampleCompany,
 } from '../../../../dev/sample-company';
+import { refusal } from '../../support/refusal';
 import { useTestServer } from '../../support/test-server';
 import {
   addSchedule,
@@ -23,7 +24,6 @@ import {
   NIGHT_HOURS,
   outcomesOf,
   punchAt,
-  refused,
   weekOf,
 } from './support';
 
@@ -105,7 +105,7 @@ test('an edit starts today unless dated, keeps a later edit, and can be undone',
   const { versions } = await admin.call(getSchedule, { params: schedule });
   expect(
     await admin.send(undoScheduleVersion, { params: { id: schedule.id, from: versions[0]?.from } }),
-  ).toMatchObject(refused(409, 'first_cannot_be_undone'));
+  ).toMatchObject(refusal(409, 'first_cannot_be_undone'));
 });
 
 test('a backdated edit judges the stored punches again', async () => {
@@ -124,7 +124,7 @@ test('an edit may not reach into a finalized period, even from an open one befor
   await finalize(company, '2026-11');
   for (const from of ['2026-10-20', '2026-11-30']) {
     expect(await edit(company, { start: '10:00', from })).toMatchObject(
-      refused(409, 'period_locked'),
+      refusal(409, 'period_locked'),
     );
   }
   await edit(company, { start: '10:00', from: '2026-12-01' });

@@ -5,7 +5,12 @@ import { createSchedule } from '@paband/core/api/schedules';
 import type { PunchType } from '@paband/core/attendance/vocabulary';
 import { finalizePayroll } from '@paband/core/api/payroll';
 import { syncPunches } from '@paband/core/api/sync';
-import { OFFICE_HOURS, SHOP, type SampleCompany, type SampleWorker } from '../../../../dev/sample-company';
+import {
+  OFFICE_HOURS,
+  SHOP,
+  type SampleCompany,
+  type SampleWorker,
+} from '../../../../dev/sample-company';
 import { pkTime, type TestServer } from '../../support/test-server';
 
 export const NIGHT_HOURS = { ...OFFICE_HOURS, start: '22:00', end: '06:00', breakMin: 30 };
@@ -19,7 +24,12 @@ export async function weekOf({ admin }: SampleCompany, { id }: { id: string }, f
   return items[0]?.days.map(day => day.hours?.start ?? day.kind).join(' ');
 }
 
-export async function punchAt(server: TestServer, worker: SampleWorker, type: PunchType, local: string) {
+export async function punchAt(
+  server: TestServer,
+  worker: SampleWorker,
+  type: PunchType,
+  local: string,
+) {
   const { now } = server.clock;
   server.clock.set(local);
   const punch = { id: randomUUID(), type, at: pkTime(local), ...SHOP, accuracyM: 10 };
@@ -35,8 +45,6 @@ export async function outcomesOf({ admin }: SampleCompany, { id }: SampleWorker)
 
 export const finalize = ({ admin }: SampleCompany, month: string) =>
   admin.call(finalizePayroll, { body: { month, acknowledgeWarnings: true } });
-
-export const refused = (status: number, code: string) => ({ status, body: { code } });
 
 export const faultyFields = ({ body }: { body: unknown }) =>
   Object.keys((body as { errors?: object }).errors ?? {});

@@ -16,20 +16,10 @@ import { getTimesheet } from '@paband/core/api/timesheet';
 import { expect, test } from 'vitest';
 import type { ApiClient } from '../../../../dev/api-client';
 import { hire, sampleCompany, type SampleWorker } from '../../../../dev/sample-company';
+import { refusal } from '../../support/refusal';
 import { useTestServer } from '../../support/test-server';
 import { DOWN_THE_ROAD, punch, TODAY } from '../punches/punching';
-import {
-  approve,
-  ask,
-  dayOn,
-  enter,
-  idsOf,
-  inReview,
-  punchLive,
-  refusal,
-  team,
-  TOMORROW,
-} from './team';
+import { approve, ask, dayOn, enter, idsOf, inReview, punchLive, team, TOMORROW } from './team';
 
 const server = useTestServer();
 

@@ -11,6 +11,7 @@ import { getPunch } from '@paband/core/api/punches';
 import { expect, test } from 'vitest';
 import { hire } from '../../../../dev/sample-company';
 import { type TestPunch } from '../../../../dev/sample-punches';
+import { refusal } from '../../support/refusal';
 import { useTestServer } from '../../support/test-server';
 import { DOWN_THE_ROAD, punch, timeAt, verdicts } from '../punches/punching';
 import {
@@ -21,7 +22,6 @@ import {
   idsOf,
   inReview,
   punchLive,
-  refusal,
   requestFor,
   team,
   TOMORROW,
@@ -37,7 +37,7 @@ async function after(...punches: TestPunch[]) {
   return people;
 }
 
-test('check 10: an approved out makes a correction punch, and the day shows 480 min', async () => {
+test('an approved out makes a correction punch, and the day shows 480 min', async () => {
   const { manager, worker } = await after(punch('in', '09:00'));
   const request = await ask(worker, 'out', '18:00');
   expect(await manager.api.call(previewCorrection, { params: request })).toMatchObject({

@@ -3,9 +3,10 @@ import type { PunchType } from '@paband/core/attendance/vocabulary';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { AFTER_ALL_CASES, DAY_CASES } from '../../../../core/test/support/cases';
 import { sampleCompany } from '../../../../dev/sample-company';
+import { refusal } from '../../support/refusal';
 import { useTestServer } from '../../support/test-server';
 import { lockMonth, punch, TODAY } from '../punches/punching';
-import { dayOn, punchLive, refusal, team } from './team';
+import { dayOn, punchLive, team } from './team';
 import { hireForCase } from './worked-case';
 
 const server = useTestServer();

@@ -11,9 +11,10 @@ import type { ApiClient } from '../../../../dev/api-client';
 import { hire } from '../../../../dev/sample-company';
 import { badgeOf, pairKiosk } from '../../../../dev/sample-kiosk';
 import { scriptedSample } from '../../support/scripted-matcher';
+import { refusal } from '../../support/refusal';
 import { useTestServer } from '../../support/test-server';
 import { DOWN_THE_ROAD, punch, sync, timeAt, TODAY, verdicts } from '../punches/punching';
-import { ask, dayOn, enter, idsOf, inReview, punchLive, refusal, team, TOMORROW } from './team';
+import { ask, dayOn, enter, idsOf, inReview, punchLive, team, TOMORROW } from './team';
 
 const server = useTestServer();
 

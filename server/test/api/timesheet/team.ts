@@ -68,5 +68,3 @@ export const inReview = async (api: ApiClient, query = {}) =>
   (await api.call(listPunchesInReview, { query })).items;
 
 export const idsOf = (items: { id: string }[]) => items.map(({ id }) => id);
-
-export const refusal = (status: number, code: string) => ({ status, body: { code } });
