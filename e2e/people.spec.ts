@@ -86,8 +86,8 @@ test('an admin finds someone, gives them a manager and a raise, then deactivates
   await expect(choice).toBeVisible();
   await inspect(page, 'employee-picker');
   await choice.click();
-  await field(page, 'Monthly salary').fill('75000');
   await expect(field(page, 'New salary applies from')).toBeAttached();
+  await field(page, 'Monthly salary').fill('75000');
   await inspect(page, 'employee-form');
   await press(page, 'Save');
   await expect(shown(page, /Rs\s75,000/)).toBeVisible();

@@ -57,6 +57,10 @@ export const peopleMessages = {
     en: 'Choose a date after their last day.',
     ur: 'ان کے آخری دن کے بعد کی تاریخ چنیں۔',
   },
+  earlier_pay_not_finalized: {
+    en: 'An earlier payroll in which they were employed is still open. Finalize it first.',
+    ur: 'ان کی ملازمت کے دوران کی ایک پچھلی تنخواہ ابھی حتمی نہیں ہوئی۔ پہلے اسے حتمی کریں۔',
+  },
   last_pay_not_finalized: {
     en: 'Finalize the payroll that holds their last day first. Or leave this empty, and enter the days away as unpaid leave.',
     ur: 'پہلے ان کے آخری دن والی تنخواہ حتمی کریں۔ یا یہ خانہ خالی چھوڑ کر درمیان کے دن بلا تنخواہ چھٹی میں درج کریں۔',

@@ -1,5 +1,6 @@
 import { isDateLocked } from '@paband/core/payroll/periods';
-import { localDate, type LocalDate } from '@paband/core/time/dates';
+import { isEmployedOn } from '@paband/core/schedules/roster';
+import { addDays, localDate, type LocalDate } from '@paband/core/time/dates';
 import { pick } from 'es-toolkit';
 import { recordAudit } from '../audit/record';
 import { invalidField } from '../http/problem';
@@ -62,12 +63,22 @@ export function deactivate(
   });
 }
 
+/** An open period between finalized ones. Those before the first may have been paid elsewhere. */
+function hasSkippedPay({ employee, facts: { finalized } }: Editing): boolean {
+  return finalized
+    .map(({ from }) => addDays(from, -1))
+    .filter(eve => !isDateLocked(eve, finalized) && finalized.some(({ to }) => to < eve))
+    .some(eve => isEmployedOn(employee, eve));
+}
+
 /** A record holds one spell of employment, so a new spell can start only once the last is paid. */
 function datesOnReturn(
-  { employee, facts: { finalized } }: Editing,
+  editing: Editing,
   today: LocalDate,
   rejoinedOn?: LocalDate | null,
 ): EmploymentDates {
+  const { employee } = editing;
+  const { finalized } = editing.facts;
   const { leftOn } = employee;
   if (!leftOn || !isDateLocked(leftOn, finalized)) {
     if (rejoinedOn) throw invalidField('rejoinedOn', 'last_pay_not_finalized');
@@ -75,6 +86,7 @@ function datesOnReturn(
     assertDatesMovable(employee, unbroken, finalized);
     return unbroken;
   }
+  if (hasSkippedPay(editing)) throw invalidField('rejoinedOn', 'earlier_pay_not_finalized');
   const joinedOn = rejoinedOn ?? today;
   if (joinedOn <= leftOn) throw invalidField('rejoinedOn', 'rejoined_before_left');
   if (isDateLocked(joinedOn, finalized)) throw lockedAt('rejoinedOn');
