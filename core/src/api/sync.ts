@@ -7,6 +7,7 @@ import {
   SAMPLE_HINTS,
   SYNC_STATES,
   VERIFY_RESULTS,
+  type BiometricKind,
 } from '../attendance/vocabulary';
 import { decimal, flag, instant, oneOf, says, text, uuid } from '../input/fields';
 import { endpoint, PEOPLE } from './endpoint';
@@ -45,7 +46,7 @@ const fieldErrors = object(
   ),
 );
 
-export const syncResultShape = object({
+const syncResultShape = object({
   id: str.nullable(),
   syncState: choice(SYNC_STATES),
   reason: choice(PUNCH_REASONS).nullable(),
@@ -63,6 +64,11 @@ export const syncResultShape = object({
   flags: listOf(choice(PUNCH_FLAGS)),
 });
 export type SyncResult = InferType<typeof syncResultShape>;
+
+/** The multipart field that carries a punch's photo or recording. */
+export function sampleField(punchId: string, kind: BiometricKind): string {
+  return `${punchId}.${kind === 'face' ? 'photo' : 'voice'}`;
+}
 
 export const syncPunches = endpoint({
   method: 'POST',

@@ -44,6 +44,9 @@ export const PUNCH_REASONS = [
 /** Why a punch is pending (the first two) or rejected. */
 export type PunchReason = (typeof PUNCH_REASONS)[number];
 
+/** The rejections that another punch's arrival can undo. */
+export const SEQUENCE_REASONS = ['duplicate', 'bad_sequence'] as const;
+
 export const PUNCH_FLAGS = [
   'outside_geofence',
   'no_location',

@@ -3,6 +3,23 @@ import { toIso, toIsoOrNull } from '@paband/core/time/dates';
 import { fromJson } from '../database/columns';
 import type { PunchRow } from './tables';
 
+type Checks = Pick<
+  Punch,
+  'distanceM' | 'insideGeofence' | 'faceScore' | 'voiceScore' | 'verifyResult' | 'flags'
+>;
+
+/** What the checks of place, time, face and voice found. */
+export function presentChecks(row: PunchRow): Checks {
+  return {
+    distanceM: row.distanceM,
+    insideGeofence: row.insideGeofence === null ? null : row.insideGeofence === 1,
+    faceScore: row.faceScore,
+    voiceScore: row.voiceScore,
+    verifyResult: row.verifyResult,
+    flags: fromJson(row.flags),
+  };
+}
+
 export function presentPunch(row: PunchRow, employeeName: string): Punch {
   return {
     id: row.id,
@@ -20,15 +37,10 @@ export function presentPunch(row: PunchRow, employeeName: string): Punch {
     lat: row.lat,
     lng: row.lng,
     accuracyM: row.accuracyM,
-    distanceM: row.distanceM,
-    insideGeofence: row.insideGeofence === null ? null : row.insideGeofence === 1,
-    faceScore: row.faceScore,
-    voiceScore: row.voiceScore,
-    verifyResult: row.verifyResult,
+    ...presentChecks(row),
     photoRef: row.photoRef,
     syncState: row.syncState,
     reason: row.reason,
-    flags: fromJson(row.flags),
     note: row.note,
     review: row.review,
     reviewNote: row.reviewNote,

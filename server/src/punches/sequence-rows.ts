@@ -1,12 +1,12 @@
 import { LOOK_BACK } from '@paband/core/attendance/rejudge';
+import { SEQUENCE_REASONS } from '@paband/core/attendance/vocabulary';
 import type { Instant, LocalDate } from '@paband/core/time/dates';
 import { chunk, groupBy } from 'es-toolkit';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { IDS_PER_QUERY } from '../database/columns';
 import { prepare, type CompanyDb } from '../database/company-db';
 import type { Tables } from '../database/tables';
-import { SEQUENCE_COLUMNS, SEQUENCE_REASONS, type Restanding, type SequenceRow } from './standing';
-
-const IDS_PER_UPDATE = 500;
+import { SEQUENCE_COLUMNS, type Restanding, type SequenceRow } from './standing';
 
 /** Keeps the planner off the index by day, where it would read the whole company's punches. */
 export const UNINDEXED_WORK_DAY = sql<LocalDate>`"workDay" || ''`;
@@ -69,7 +69,7 @@ export function selectSequence(db: CompanyDb): SequenceQuery {
 
 export async function saveStandings(tx: CompanyDb, changes: Restanding[]): Promise<void> {
   const alike = groupBy(changes, ({ standing }) => JSON.stringify(standing));
-  for (const some of Object.values(alike).flatMap(group => chunk(group, IDS_PER_UPDATE))) {
+  for (const some of Object.values(alike).flatMap(group => chunk(group, IDS_PER_QUERY))) {
     const ids = some.map(({ id }) => id);
     await tx.update('punches').set(some[0]!.standing).where('id', 'in', ids).execute();
   }

@@ -3,7 +3,7 @@ import { rejudge } from '@paband/core/attendance/rejudge';
 import { replay, type Verdict } from '@paband/core/attendance/replay';
 import { needsReview } from '@paband/core/attendance/review';
 import type { Stint } from '@paband/core/attendance/stints';
-import type { ReviewState } from '@paband/core/attendance/vocabulary';
+import { SEQUENCE_REASONS, type ReviewState } from '@paband/core/attendance/vocabulary';
 import { isDateLocked } from '@paband/core/payroll/periods';
 import type { ShiftSources } from '@paband/core/schedules/model';
 import type { DateRange, Instant, LocalDate } from '@paband/core/time/dates';
@@ -24,9 +24,6 @@ export const SEQUENCE_COLUMNS = [
   'reviewedAt',
 ] as const;
 export type SequenceRow = Pick<PunchRow, (typeof SEQUENCE_COLUMNS)[number]>;
-
-/** The rejections that another punch's arrival can undo. */
-export const SEQUENCE_REASONS = ['duplicate', 'bad_sequence'] as const;
 
 /** The part of a punch that depends on the employee's other punches. */
 export type Standing = Pick<PunchRow, 'syncState' | 'reason' | 'workDay' | 'review'>;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Acceptance, acceptPunches } from '@paband/core/api/review';
 import { admit } from '@paband/core/attendance/admission';
 import { hasPlausibleTime } from '@paband/core/attendance/review';
@@ -146,7 +146,7 @@ export async function accept(call: Call<typeof acceptPunches>): Promise<Acceptan
     const own = punches.map(({ id }) => id);
     const refusals = await decideOn(call, employeeId, ledger => acceptOwn(call, ledger, own));
     for (const [id, refusal] of refusals) refused.push({ id, ...explain(refusal, call.language) });
-    await setImmediate();
+    await nextTurn();
   }
   return { accepted: ids.length - refused.length, refused };
 }

@@ -2,7 +2,7 @@ import type { Punch } from '@paband/core/api/punches';
 import type { TimedPunch } from '@paband/core/attendance/sequence';
 import type { WorkCalendar } from '@paband/core/schedules/model';
 import { MINUTE, type LocalDate } from '@paband/core/time/dates';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { companyFacts } from '../company/facts';
@@ -77,7 +77,7 @@ export async function boardEntries(
   const entries = new Map(known);
   for (const ids of chunk(changed, EMPLOYEES_PER_QUERY)) {
     for (const entry of await readEntries(db, date, ids)) entries.set(entry.id, entry);
-    await setImmediate();
+    await nextTurn();
   }
   boards.set(key, entries);
   return entries;

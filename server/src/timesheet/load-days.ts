@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { summarizeDays, type DaySummary } from '@paband/core/attendance/days';
 import type { WorkCalendar } from '@paband/core/schedules/model';
 import { dayNumber, type DateRange, type Instant } from '@paband/core/time/dates';
@@ -62,7 +62,7 @@ export async function* loadDays<E extends CalendarOwner>(
   const pageSize = clamp(Math.floor(DAYS_PER_PAGE / dates), 1, MOST_EMPLOYEES_PER_PAGE);
   for (const page of chunk(employees, pageSize)) {
     yield await summarize(page);
-    await setImmediate();
+    await nextTurn();
   }
 }
 

@@ -4,6 +4,7 @@ import type { Punch } from '@paband/core/api/punches';
 import { workDayOf } from '@paband/core/attendance/clock';
 import { replay } from '@paband/core/attendance/replay';
 import type { TimedPunch } from '@paband/core/attendance/sequence';
+import { SEQUENCE_REASONS } from '@paband/core/attendance/vocabulary';
 import { toIso } from '@paband/core/time/dates';
 import type { CorrectionEntry, PunchEntry, QueueEntry } from '../queue/entries';
 import type { SavedFacts } from '../queue/saved-facts';
@@ -22,7 +23,7 @@ function timed({ id, type, at, pinnedDay }: Undated): TimedPunch {
 }
 
 function isInSequence({ syncState, reason }: Undated): boolean {
-  return syncState !== 'rejected' || reason === 'duplicate' || reason === 'bad_sequence';
+  return syncState !== 'rejected' || SEQUENCE_REASONS.some(each => each === reason);
 }
 
 function asPunch(saved: SavedFacts, { punch, stamp, result }: PunchEntry): Undated {

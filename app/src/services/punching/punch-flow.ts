@@ -109,7 +109,7 @@ async function onFreshFacts<Fault>(
   return find(currentRecord() ?? record);
 }
 
-function isInSequence(record: OwnRecord, type: PunchType): boolean {
+function canPunchNow(record: OwnRecord, type: PunchType): boolean {
   return canPunch(standingOf(record, trueNow(), usePunchFlow.getState().saidInAt), type);
 }
 
@@ -135,7 +135,7 @@ async function attempt(record: OwnRecord, type: PunchType, retried: boolean): Pr
   // People tap as the app opens, before it has heard of their punch at the kiosk.
   const [located] = await Promise.all([locate(tap), waitAtMost(WAIT_FOR_ANSWER, refreshEnded())]);
   if (!isCurrent()) return;
-  if (!isInSequence(currentRecord() ?? record, type)) {
+  if (!canPunchNow(currentRecord() ?? record, type)) {
     enter({ name: 'outdated' });
     return abandonPunch();
   }
@@ -155,7 +155,7 @@ export function startPunch(type: PunchType): boolean {
   const { step } = usePunchFlow.getState();
   const record = currentRecord();
   if (step.name !== 'idle' || !record) return true;
-  if (!isInSequence(record, type)) return false;
+  if (!canPunchNow(record, type)) return false;
   void attempt(record, type, false);
   return true;
 }

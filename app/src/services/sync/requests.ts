@@ -1,5 +1,5 @@
-import type { SentPunch } from '@paband/core/api/sync';
-import { BIOMETRIC_KINDS, type BiometricKind } from '@paband/core/attendance/vocabulary';
+import { sampleField, type SentPunch } from '@paband/core/api/sync';
+import { BIOMETRIC_KINDS } from '@paband/core/attendance/vocabulary';
 import { SECOND } from '@paband/core/time/dates';
 import type { Sample } from '../files/types';
 import type { CorrectionEntry, PunchEntry, QueueEntry, Samples } from '../queue/entries';
@@ -13,8 +13,6 @@ const BASE_TIMEOUT = 25 * SECOND;
 const SLOWEST_BYTES_A_SECOND = 3_000;
 /** An age that reached the server over 2 minutes late would move an honest punch. */
 export const LONGEST_TIMEOUT = 110 * SECOND;
-
-const FIELD_ENDINGS: Record<BiometricKind, string> = { face: 'photo', voice: 'voice' };
 
 export interface PunchRequest {
   /** Call it as the request leaves, and again for a repeat: it reads the punches' ages. */
@@ -51,7 +49,7 @@ export function planParcels(entries: readonly QueueEntry[]): Parcel[] {
 export function filesOf(id: string, samples: Samples): PunchRequest['files'] {
   return BIOMETRIC_KINDS.flatMap(kind => {
     const sample = samples[kind];
-    return sample ? [[`${id}.${FIELD_ENDINGS[kind]}`, sample] as const] : [];
+    return sample ? [[sampleField(id, kind), sample] as const] : [];
   });
 }
 

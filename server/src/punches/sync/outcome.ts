@@ -3,7 +3,7 @@ import type { SampleHint } from '@paband/core/attendance/vocabulary';
 import { messageText } from '@paband/core/messages/catalog';
 import type { Language } from '@paband/core/messages/translation';
 import { toIso } from '@paband/core/time/dates';
-import { fromJson } from '../../database/columns';
+import { presentChecks } from '../present-punch';
 import type { PunchRow } from '../tables';
 
 export interface Retry {
@@ -42,11 +42,6 @@ export function presentOutcome(
     message: row.reason && messageText(row.reason, language),
     ...retry,
     at: toIso(row.at),
-    distanceM: row.distanceM,
-    insideGeofence: row.insideGeofence === null ? null : row.insideGeofence === 1,
-    faceScore: row.faceScore,
-    voiceScore: row.voiceScore,
-    verifyResult: row.verifyResult,
-    flags: fromJson(row.flags),
+    ...presentChecks(row),
   };
 }

@@ -1,4 +1,10 @@
-import { MAX_SYNC_PUNCHES, sentPunch, syncPunches, type SentPunch } from '@paband/core/api/sync';
+import {
+  MAX_SYNC_PUNCHES,
+  sampleField,
+  sentPunch,
+  syncPunches,
+  type SentPunch,
+} from '@paband/core/api/sync';
 import { BIOMETRIC_KINDS, type BiometricKind } from '@paband/core/attendance/vocabulary';
 import type { MessageCode } from '@paband/core/messages/catalog';
 import { attempt, isPlainObject } from 'es-toolkit';
@@ -8,7 +14,6 @@ import { MEGABYTE, readUpload, type Upload } from '../../http/uploads';
 import { validated } from '../../http/validate';
 
 const LIMITS = { files: 2 * MAX_SYNC_PUNCHES + 1, totalBytes: 25 * MEGABYTE };
-const FIELD_ENDINGS: Record<BiometricKind, string> = { face: 'photo', voice: 'voice' };
 
 export interface Incoming {
   sent: SentPunch;
@@ -36,7 +41,7 @@ function entriesIn({ fields, files }: Upload): unknown[] {
 
 function samplesOf(id: string, files: Map<string, Buffer>): Incoming['samples'] {
   return BIOMETRIC_KINDS.flatMap(kind => {
-    const bytes = files.get(`${id}.${FIELD_ENDINGS[kind]}`);
+    const bytes = files.get(sampleField(id, kind));
     return bytes ? [{ kind, bytes }] : [];
   });
 }
