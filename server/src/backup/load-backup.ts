@@ -1,6 +1,7 @@
 import type { Kysely, SelectQueryBuilder } from 'kysely';
 import { tablesParentsFirst } from '../database/catalog';
 import type { Tables } from '../database/tables';
+import { forEachFile } from '../media/for-each-file';
 import type { MediaStore } from '../media/media-store';
 import { readArchive } from './archive';
 import { recordsOf, refOf, type Manifest, type Row } from './format';
@@ -37,11 +38,8 @@ async function isListed(tx: Kysely<Tables>, ref: string): Promise<boolean> {
   return (await sample.executeTakeFirst()) !== undefined;
 }
 
-/** Lets every write finish before it reports a failure, so that none outlasts the clean-up. */
-async function runAll(writes: (() => Promise<void>)[]): Promise<void> {
-  const running = writes.map(write => write());
-  await Promise.allSettled(running);
-  await Promise.all(running);
+function runAll(writes: (() => Promise<void>)[]): Promise<void> {
+  return forEachFile(writes, FILES_AT_ONCE, write => write());
 }
 
 /** Puts a backup's records into empty tables, and the files that they name into the store. */

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { omit, sortBy, uniqBy } from 'es-toolkit';
-import PQueue from 'p-queue';
 import type { CompanyDb } from '../database/company-db';
 import { found } from '../http/problem';
 import type { Download, Visit } from '../http/route';
+import { forEachFile } from '../media/for-each-file';
 import type { MediaStore } from '../media/media-store';
 import type { Services } from '../services';
 import type { SampleRow } from './tables';
@@ -22,12 +22,6 @@ export interface HashClaim {
 
 export function hashOf(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('base64url');
-}
-
-/** Lets every call finish before it reports a failure, so that none is still writing afterwards. */
-async function forEachFile<T>(files: T[], work: (file: T) => Promise<void>): Promise<void> {
-  const queue = new PQueue({ concurrency: FILES_AT_ONCE });
-  await queue.addAll(files.map(file => () => work(file))).finally(() => queue.onIdle());
 }
 
 async function settleArriving(
@@ -70,7 +64,7 @@ export async function transactionWithFiles<T>(
   const rows = files.map(file => ({ ...omit(file, ['bytes']), ...arriving }));
   await db.insertMany('samples', rows);
   try {
-    await forEachFile(files, ({ ref, bytes }) => services.media.put(ref, bytes));
+    await forEachFile(files, FILES_AT_ONCE, ({ ref, bytes }) => services.media.put(ref, bytes));
     return await db.transaction(work);
   } finally {
     // A commit whose answer was lost may still go through. This waits for it, and spares its files.
@@ -122,7 +116,7 @@ async function removeDiscarded(media: MediaStore, db: CompanyDb): Promise<void> 
     .execute();
   if (rows.length === 0) return;
   const refs = rows.map(({ ref }) => ref);
-  await forEachFile(refs, ref => media.remove(ref));
+  await forEachFile(refs, FILES_AT_ONCE, ref => media.remove(ref));
   await db.deleteFrom('samples').where('ref', 'in', refs).execute();
   if (rows.length === ROWS_PER_SWEEP) await removeDiscarded(media, db);
 }
