@@ -16,7 +16,7 @@ import { DESKTOP } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { signInAs } from './support/sign-in';
 
-test('check 4: 1 km away is blocked, and a field worker is saved with a flag', async ({
+test('1 km away is blocked, and a field worker is saved with a flag', async ({
   page,
   context,
   company,
@@ -44,7 +44,7 @@ test('check 4: 1 km away is blocked, and a field worker is saved with a flag', a
     ]);
 });
 
-test('check 5: a break is refused while Out, and works through a whole day', async ({
+test('a break is refused while Out, and works through a whole day', async ({
   page,
   context,
   company,
@@ -77,7 +77,7 @@ test('check 5: a break is refused while Out, and works through a whole day', asy
     );
 });
 
-test('field row 4: a blocked clock-out becomes a correction with one tap, offline too', async ({
+test('a blocked clock-out becomes a correction with one tap, offline too', async ({
   page,
   context,
   company,

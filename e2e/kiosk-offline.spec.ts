@@ -52,7 +52,7 @@ test('an offline kiosk punch syncs later, and a new badge that proves good reach
   ]);
 });
 
-test('field row 12: a kiosk that restarts in 2020 warns, and the manager sees who scanned', async ({
+test('a kiosk that restarts in 2020 warns, and the manager sees who scanned', async ({
   page,
   company,
 }) => {
@@ -80,7 +80,7 @@ test('field row 12: a kiosk that restarts in 2020 warns, and the manager sees wh
   );
 });
 
-test("field row 13: an out that arrives before another kiosk's in still makes one whole day", async ({
+test("an out that arrives before another kiosk's in still makes one whole day", async ({
   page,
   browser,
   api,

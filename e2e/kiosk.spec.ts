@@ -58,7 +58,7 @@ test('a badge and a face make a kiosk punch, and the old badge is not valid once
   expect(await storedPunches(company, worker)).toMatchObject([punch]);
 });
 
-test('field row 11: a badge that stays in view makes one punch, and a scan soon after asks', async ({
+test('a badge that stays in view makes one punch, and a scan soon after asks', async ({
   page,
   company,
 }) => {

@@ -19,7 +19,7 @@ import { signInAs, submitSignIn } from './support/sign-in';
 
 const pill = (page: Page) => page.getByRole('button', { name: /^\d+ Pending$/ });
 
-test('check 7: an offline clock-in is pending in the timesheet, then synced and on the board', async ({
+test('an offline clock-in is pending in the timesheet, then synced and on the board', async ({
   page,
   context,
   company,

@@ -135,10 +135,7 @@ test('a correction in a finalized period is refused, and the payslip appears', a
   ]);
 });
 
-test('field row 16: a manager sees their team’s days on screen, but not their pay', async ({
-  page,
-  company,
-}) => {
+test('a manager sees their team’s days on screen, but not their pay', async ({ page, company }) => {
   const manager = await hire(company, {
     role: 'manager',
     monthlySalaryPaisa: 9_000_000,

@@ -24,7 +24,7 @@ const params = { month: NOVEMBER };
 const csvRows = (bytes: Buffer) =>
   parse<Record<string, string>>(bytes, { bom: true, columns: true });
 
-test('field row 16: a manager gets their team’s attendance, and no payslip, salary or CNIC', async () => {
+test('a manager gets their team’s attendance, and no payslip, salary or CNIC', async () => {
   const company = await sampleCompany(server.api);
   const m = await hire(company, { name: 'M', role: 'manager' });
   const a = await hire(company, { name: 'A', managerId: m.id });

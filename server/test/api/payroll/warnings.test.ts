@@ -15,7 +15,7 @@ const server = useTestServer();
 const warningsOf = async (company: SampleCompany) =>
   (await preview(company)).warnings.map(({ code, date }) => `${code} ${date}`);
 
-test('field row 14: a badge used by someone else is listed in the payroll preview’s warnings', async () => {
+test('a badge used by someone else is listed in the payroll preview’s warnings', async () => {
   const { company, admin, worker } = await workplace(server, 'face');
   const kiosk = await pairKiosk(company);
   const scan = punch('in', '09:00', { qrToken: await badgeOf(company, worker), canRetry: true });

@@ -105,7 +105,7 @@ describe('a kiosk', () => {
     );
   });
 
-  test('field row 13: makes one day of an out that arrives before the in from another kiosk', async () => {
+  test('makes one day of an out that arrives before the in from another kiosk', async () => {
     const { company, worker, kiosk, qrToken } = await gate();
     const second = await pairKiosk(company);
     server.clock.set('2026-12-14T18:00');

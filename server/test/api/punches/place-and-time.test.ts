@@ -46,7 +46,7 @@ describe('place', () => {
     ]);
   });
 
-  test('field row 3: measures the distance itself, whatever the device claims', async () => {
+  test('measures the distance itself, whatever the device claims', async () => {
     const { phone } = await workplace(server);
     const claims = { ...DOWN_THE_ROAD, distanceM: 5, insideGeofence: true, source: 'kiosk' };
     expect(await syncOne(phone, punch('in', '09:00', claims))).toMatchObject({
@@ -86,7 +86,7 @@ describe('place', () => {
 });
 
 describe('device clocks', () => {
-  test('field row 5: corrects a clock that was set back for the punch', async () => {
+  test('corrects a clock that was set back for the punch', async () => {
     const { phone, worker } = await workplace(server);
     server.clock.set('2026-12-14T09:50');
     await sync(phone, punch('in', '09:00', { ageMs: 10 * MINUTE }));
@@ -101,7 +101,7 @@ describe('device clocks', () => {
     expect(await dayOf(worker)).toMatchObject({ lateMin: 30 });
   });
 
-  test('field row 6: gives no overtime for a clock that runs fast', async () => {
+  test('gives no overtime for a clock that runs fast', async () => {
     const { phone, worker } = await workplace(server);
     await sync(phone, punch('in', '09:00'));
     server.clock.set('2026-12-14T18:20');

@@ -74,7 +74,7 @@ test('looks further back when the last in shares its instant with an out', async
 });
 
 describe('an id that is sent again', () => {
-  test('field row 7: is stored once after a lost reply', async () => {
+  test('is stored once after a lost reply', async () => {
     const { phone } = await workplace(server);
     server.clock.set('2026-12-14T18:00');
     const three = [
@@ -118,7 +118,7 @@ describe('an id that is sent again', () => {
   });
 });
 
-test('field row 8: counts one of two clock-ins that arrive at once', async () => {
+test('counts one of two clock-ins that arrive at once', async () => {
   const { phone, worker } = await workplace(server);
   await Promise.all([sync(phone, punch('in', '09:00')), sync(phone, punch('in', '09:00'))]);
   server.clock.set('2026-12-14T18:00');

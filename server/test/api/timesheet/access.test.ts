@@ -67,7 +67,7 @@ async function decisionsBy(
   ];
 }
 
-test("field row 16: a manager gets their team's attendance, and no one else's, and nobody's pay", async () => {
+test("a manager gets their team's attendance, and no one else's, and nobody's pay", async () => {
   const { company, manager, worker } = await team(server);
   await troubled(worker);
   const other = await troubled(await hire(company));
@@ -100,7 +100,7 @@ test("field row 16: a manager gets their team's attendance, and no one else's, a
   expect((await manager.api.call(listPayslips)).items).toMatchObject([{ employeeId: manager.id }]);
 });
 
-test("field row 17: nobody approves their own correction, and a manager's goes to the admin", async () => {
+test("nobody approves their own correction, and a manager's goes to the admin", async () => {
   const { admin, manager, worker } = await team(server);
   const workers = await troubled(worker);
   const managers = await troubled(manager);

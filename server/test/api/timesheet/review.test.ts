@@ -119,7 +119,7 @@ test('accepting a rejected punch makes it a correction, and answers the request 
   });
 });
 
-test('field row 12: the manager sees who scanned at a kiosk dated 2020, and enters their times', async () => {
+test('the manager sees who scanned at a kiosk dated 2020, and enters their times', async () => {
   const { company, manager, worker } = await team(server);
   const people = [
     worker,
@@ -148,7 +148,7 @@ test('field row 12: the manager sees who scanned at a kiosk dated 2020, and ente
   expect(await inReview(manager.api)).toEqual([]);
 });
 
-test('field row 15: after four days without data a manager accepts the old punches in one action', async () => {
+test('after four days without data a manager accepts the old punches in one action', async () => {
   const { manager, worker } = await team(server);
   const dates = datesIn({ from: TODAY, to: '2026-12-17' });
   const made = dates.flatMap(date => [punch('in', `${date}T09:00`), punch('out', `${date}T18:00`)]);

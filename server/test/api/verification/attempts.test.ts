@@ -23,7 +23,7 @@ const atCamera = (score: number, fields: object = {}) =>
   punch('in', '09:00', { canRetry: true, photo: scoring(score), ...fields });
 
 describe('attempts', () => {
-  test('field row 9: a mismatch and a second photo make one punch, with the second photo', async () => {
+  test('a mismatch and a second photo make one punch, with the second photo', async () => {
     const { phone, worker } = await workplace(server, 'face');
     const first = atCamera(0, { photo: scriptedSample({ score: 0.4, hint: 'too_dark' }) });
     expect(await syncOne(phone, first)).toMatchObject({
@@ -44,7 +44,7 @@ describe('attempts', () => {
     expect(filesOnDisk(server, worker.companyId)).toHaveLength(4);
   });
 
-  test('field row 10: 0.79 three times is saved as failed and counts, and 0.80 once passes', async () => {
+  test('0.79 three times is saved as failed and counts, and 0.80 once passes', async () => {
     const { phone, worker } = await workplace(server, 'face');
     const { id } = punch('in', '09:00');
     expect(await syncOne(phone, atCamera(0.79, { id }))).toMatchObject({ attemptsLeft: 2 });

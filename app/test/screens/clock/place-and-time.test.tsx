@@ -28,7 +28,7 @@ async function expectNoPunch() {
 }
 
 describe('location', () => {
-  test("field row 1: with location off, yesterday's fix makes no punch", async () => {
+  test("with location off, yesterday's fix makes no punch", async () => {
     Object.assign(phone, {
       locationOn: false,
       rememberedFix: { ...AT_SHOP, at: Date.now() - DAY },
@@ -40,7 +40,7 @@ describe('location', () => {
     await expectNoPunch();
   });
 
-  test('field row 2: a position that never comes is reported within 15 s', async () => {
+  test('a position that never comes is reported within 15 s', async () => {
     phone.position = null;
     await openClock();
     await press('Clock in');
@@ -96,7 +96,7 @@ describe('location', () => {
 });
 
 describe('time', () => {
-  test('field row 5: a clock that was set back and put right gains nothing', async () => {
+  test('a clock that was set back and put right gains nothing', async () => {
     await openClock();
     await sleepFor(40 * MINUTE);
     moveClock(-40 * MINUTE);
@@ -111,7 +111,7 @@ describe('time', () => {
     });
   });
 
-  test('field row 6: a fast clock is pointed out, and its clock-out gets the true time', async () => {
+  test('a fast clock is pointed out, and its clock-out gets the true time', async () => {
     await openClock();
     await press('Clock in');
     await see('Your company has it.');
