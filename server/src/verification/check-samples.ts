@@ -7,7 +7,8 @@ import type { CompanyDb } from '../database/company-db';
 import { newMediaRef } from '../media/media-store';
 import type { Services } from '../services';
 import { SampleRefused, type Match, type Template } from './matcher';
-import { hashOf, type SampleFile } from './samples';
+import { hashOf } from './sample-hashes';
+import type { SampleFile } from './samples';
 import { currentTemplate } from './templates';
 
 /** A request answers after this long, and what has not been checked by then stays pending. */

@@ -16,7 +16,8 @@ import { startTrackingIfAble } from '../people/tracking';
 import { findDoubles } from './doubles';
 import { removeEnrollment } from './enrollments';
 import { SampleRefused, type Enrolled } from './matcher';
-import { claimHashes, hashOf, keepSamples, transactionWithFiles, type SampleFile } from './samples';
+import { claimHashes, hashOf } from './sample-hashes';
+import { keepSamples, transactionWithFiles, type SampleFile } from './samples';
 import type { EnrollmentRow } from './tables';
 import { sealTemplate } from './templates';
 

@@ -1,5 +1,4 @@
-import { createHash } from 'node:crypto';
-import { omit, sortBy, uniqBy } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import type { CompanyDb } from '../database/company-db';
 import { found } from '../http/problem';
 import type { Download, Visit } from '../http/route';
@@ -13,15 +12,6 @@ const ROWS_PER_SWEEP = 200;
 
 export interface SampleFile extends Omit<SampleRow, 'companyId' | 'purpose' | 'createdAt'> {
   bytes: Uint8Array;
-}
-
-export interface HashClaim {
-  hash: string;
-  ownerId: string;
-}
-
-export function hashOf(bytes: Uint8Array): string {
-  return createHash('sha256').update(bytes).digest('base64url');
 }
 
 async function settleArriving(
@@ -71,29 +61,6 @@ export async function transactionWithFiles<T>(
     await settleArriving(db, files, 'discarded');
     await sweepDiscarded(services, db);
   }
-}
-
-/** Gives who owns each hash. The first claim wins, also among transactions that run at once. */
-export async function claimHashes(
-  tx: CompanyDb,
-  claims: HashClaim[],
-): Promise<Map<string, string>> {
-  if (claims.length === 0) return new Map();
-  // In one order, so that two transactions cannot each wait for the other's hash.
-  const rows = sortBy(
-    uniqBy(claims, ({ hash }) => hash),
-    ['hash'],
-  );
-  const owners = await tx
-    .insert('sampleHashes', ...rows)
-    .onConflict(conflict =>
-      conflict
-        .columns(['companyId', 'hash'])
-        .doUpdateSet(eb => ({ ownerId: eb.ref('sampleHashes.ownerId') })),
-    )
-    .returning(['hash', 'ownerId'])
-    .execute();
-  return new Map(owners.map(({ hash, ownerId }) => [hash, ownerId]));
 }
 
 /** Marks samples for `sweepDiscarded`, which runs once the transaction has been committed. */
