@@ -23,7 +23,7 @@ import { signInAs } from './support/sign-in';
 
 test.skip(lacksSharedData('faces'), 'needs ../shared/faces');
 
-test('check 3: 80 m from the shop with a matching face, one tap clocks in', async ({
+test('80 m from the shop with a matching face, one tap clocks in', async ({
   page,
   context,
   camera,
@@ -50,7 +50,7 @@ test('check 3: 80 m from the shop with a matching face, one tap clocks in', asyn
   expect(photo.length).toBeLessThan(60_000);
 });
 
-test('field row 9: each refusal says why, the camera is live again, and one punch results', async ({
+test('each refusal says why, the camera is live again, and one punch results', async ({
   page,
   camera,
   company,
@@ -75,7 +75,7 @@ test('field row 9: each refusal says why, the camera is live again, and one punc
     .toMatchObject([{ syncState: 'synced', verifyResult: 'passed' }]);
 });
 
-test("field row 10: another person's photo fails three times, and the punch is saved as failed", async ({
+test("another person's photo fails three times, and the punch is saved as failed", async ({
   page,
   camera,
   company,
