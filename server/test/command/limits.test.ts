@@ -94,6 +94,12 @@ test('a photo that is no JPEG, PNG or WebP', async () => {
   expectRefusal(reply, 422, '["unreadable","unreadable","unreadable"]');
 });
 
+test('a photo that is empty, cut off or not an image', async () => {
+  const photos = [Buffer.alloc(0), (await small()).subarray(0, 100), Buffer.from('not a photo')];
+  const reply = await site.admin.send(enroll, enrollInput(site.worker.id, 'face', photos));
+  expectRefusal(reply, 422, '["unreadable","unreadable","unreadable"]');
+});
+
 test('a sync of 201 punches', async () => {
   const punches = range(201).map(() => punchNow('in'));
   expectRefusal(await site.worker.api.send(syncPunches, syncInput(punches)), 422, '200');
