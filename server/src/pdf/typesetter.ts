@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { memoize, sumBy } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 import { fontFile, type Weight } from './fonts';
 import { visualRuns, type Run } from './runs';
 import { openUrduFont, type UrduFont } from './urdu-font';
@@ -46,6 +47,8 @@ async function urduFonts(assetsDir: string, weight: Weight): Promise<UrduFonts> 
 /** Draws lines that mix Urdu and Latin text. Latin stays searchable; Urdu becomes outlines. */
 export class Typesetter {
   readonly #glyphForms = new Map<string, PDFKit.PDFKitReference>();
+  /** Keyed by weight and text. Labels repeat on every page, and Nastaliq shaping is slow. */
+  readonly #lineCache = new LRUCache<string, Piece[]>({ max: 200 });
 
   private constructor(
     readonly doc: PDFKit.PDFDocument,
@@ -64,7 +67,7 @@ export class Typesetter {
   /** Text that is too wide is made smaller, and at last cut short with an ellipsis. */
   line(text: string, style: LineStyle): void {
     const { align = 'left', weight = 'regular', color = 'black' } = style;
-    const pieces = this.#cutToFit(text, weight, style.width / (style.size * SMALLEST_SCALE));
+    const pieces = this.#truncateLine(text, weight, style.width / (style.size * SMALLEST_SCALE));
     const width = sumBy(pieces, piece => piece.width);
     const size = Math.min(style.size, style.width / width);
     let x = style.x + (style.width - width * size) * SHARE_OF_SPARE_WIDTH[align];
@@ -75,15 +78,24 @@ export class Typesetter {
     }
   }
 
-  #cutToFit(text: string, weight: Weight, room: number): Piece[] {
-    const pieces = visualRuns(text).map(run =>
-      run.script === 'urdu' ? this.#urduPiece(run, weight) : this.#latinPiece(run.text, weight),
-    );
+  #truncateLine(text: string, weight: Weight, maxWidth: number): Piece[] {
+    const pieces = this.#shapeLine(text, weight);
     const width = sumBy(pieces, piece => piece.width);
-    if (width <= room || text === '…') return pieces;
-    const letters = [...text];
-    const kept = Math.max(0, Math.floor((letters.length * room) / width) - 1);
-    return this.#cutToFit(`${letters.slice(0, kept).join('').trimEnd()}…`, weight, room);
+    if (width <= maxWidth || text === '…') return pieces;
+    const characters = [...text];
+    const prefixLength = Math.max(0, Math.floor((characters.length * maxWidth) / width) - 1);
+    return this.#truncateLine(`${characters.slice(0, prefixLength).join('').trimEnd()}…`, weight, maxWidth);
+  }
+
+  #shapeLine(text: string, weight: Weight): Piece[] {
+    const key = `${weight} ${text}`;
+    const pieces =
+      this.#lineCache.get(key) ??
+      visualRuns(text).map(run =>
+        run.script === 'urdu' ? this.#urduPiece(run, weight) : this.#latinPiece(run.text, weight),
+      );
+    this.#lineCache.set(key, pieces);
+    return pieces;
   }
 
   #latinPiece(text: string, weight: Weight): Piece {
