@@ -9,7 +9,7 @@ export const num = number().defined();
 export const int = number().integer().defined();
 export const bool = boolean().defined();
 
-export function choice<T extends string>(values: readonly T[]): StringSchema<T> {
+export function choice<T extends string>(values: readonly T[]): StringSchema<NoInfer<T>> {
   return string<T>().oneOf(values).defined() as StringSchema<T>;
 }
 
