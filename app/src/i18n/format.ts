@@ -28,7 +28,7 @@ export function formatMonth(month: string): string {
 }
 
 /** "5 Nov" */
-export function formatDayMonth(date: LocalDate): string {
+function formatDayMonth(date: LocalDate): string {
   return `${Number(date.slice(8))} ${nameOf('shortMonths', Number(date.slice(5, 7)) - 1)}`;
 }
 

@@ -2,7 +2,6 @@ import type {
   ClockState,
   DayStatus,
   RequestStatus,
-  SyncState,
   VerifyResult,
 } from '@paband/core/attendance/vocabulary';
 import type { Tone } from './colors';
@@ -11,12 +10,6 @@ export const CLOCK_STATE_TONES: Record<ClockState, Tone> = {
   out: 'muted',
   in: 'success',
   on_break: 'warning',
-};
-
-export const SYNC_STATE_TONES: Record<SyncState, Tone> = {
-  pending: 'warning',
-  synced: 'success',
-  rejected: 'danger',
 };
 
 export const VERIFY_RESULT_TONES: Record<VerifyResult, Tone> = {

@@ -84,7 +84,11 @@ export class Typesetter {
     if (width <= maxWidth || text === '…') return pieces;
     const characters = [...text];
     const prefixLength = Math.max(0, Math.floor((characters.length * maxWidth) / width) - 1);
-    return this.#truncateLine(`${characters.slice(0, prefixLength).join('').trimEnd()}…`, weight, maxWidth);
+    return this.#truncateLine(
+      `${characters.slice(0, prefixLength).join('').trimEnd()}…`,
+      weight,
+      maxWidth,
+    );
   }
 
   #shapeLine(text: string, weight: Weight): Piece[] {

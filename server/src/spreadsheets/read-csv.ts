@@ -8,7 +8,13 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SLICE_BYTES = 16 * 1024;
 const MAX_ROW_BYTES = 256 * 1024;
 
-const LENIENT = { bom: true, relax_column_count: true, relax_quotes: true, ltrim: true, record_delimiter: ['\r\n', '\n', '\r'] };
+const LENIENT = {
+  bom: true,
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+};
 
 /** The delimiter is the one that makes a header appear near the top. */
 function delimiterOf(bytes: Buffer, isHeader: (cells: string[]) => boolean): string | undefined {

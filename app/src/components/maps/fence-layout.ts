@@ -6,15 +6,15 @@ const MARGIN = { side: 44, top: 18, bottom: 46 };
 const MIN_FENCE_PX = 22;
 const MIN_GRID_PX = 26;
 
-export interface Spot {
+interface PixelPosition {
   x: number;
   y: number;
 }
 
 export interface FenceLayout {
   pxPerMetre: number;
-  pin: Spot;
-  point?: Spot & { beyondEdge: boolean; bearing: number };
+  pin: PixelPosition;
+  point?: PixelPosition & { beyondEdge: boolean; bearing: number };
   /** The side of a grid square, which is also the length of the scale bar. */
   gridM: number;
 }

@@ -19,14 +19,19 @@ test.each([
   expect(serverAddressInput.validateSync({ address })).toEqual({ address: origin });
 });
 
-test.each(['my office', 'sana@example.com', 'ftp://example.com', 'https://'])('refuses %j as a server address', address => {
-  expect(() => serverAddressInput.validateSync({ address })).toThrow('server_address_format');
-});
+test.each(['my office', 'sana@example.com', 'ftp://example.com', 'https://'])(
+  'refuses %j as a server address',
+  address => {
+    expect(() => serverAddressInput.validateSync({ address })).toThrow('server_address_format');
+  },
+);
 
 test('a phone with no server asks for one, and keeps only one that answers', async () => {
-  jest.mocked(exchange).mockImplementation(async (_health, { serverUrl }) =>
-    serverUrl === OURS ? { status: 'ok', time: '2026-12-14T04:00:00.000Z' } : { up: true },
-  );
+  jest
+    .mocked(exchange)
+    .mockImplementation(async (_health, { serverUrl }) =>
+      serverUrl === OURS ? { status: 'ok', time: '2026-12-14T04:00:00.000Z' } : { up: true },
+    );
   useSession.setState({ serverUrl: '' });
   render(
     <LookProvider>
