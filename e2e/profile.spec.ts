@@ -23,7 +23,7 @@ test('the theme and the language outlast a restart', async ({ page, company }) =
   await inspect(page, 'profile-urdu-light');
 
   await page.reload();
-  await expect(page.getByRole('switch', { name: 'گہرا رنگ' })).not.toBeChecked();
+  await expect(page.getByRole('switch', { name: 'ڈارک موڈ' })).not.toBeChecked();
   await page.getByRole('link', { name: 'رازداری' }).click();
   await expect(page.getByText('آپ کا چہرہ یا آواز درج نہیں ہے۔')).toBeVisible();
   await inspect(page, 'privacy-urdu-light');
