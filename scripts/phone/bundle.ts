@@ -37,7 +37,6 @@ export function buildRelease(platform: Platform): Bundle & { bytecodeBytes: numb
     '--entry-file=index.ts',
     '--dev=false',
     '--minify=false',
-    '--max-workers=1',
     `--bundle-output=${file}`,
     `--sourcemap-output=${file}.map`,
     `--assets-dest=${folder}`,
