@@ -11,6 +11,7 @@ import type {
   UpdateQueryBuilder,
   UpdateResult,
 } from 'kysely';
+import type { TransactionRunner } from './group-commit';
 import { Prepared, type EarlyResult } from './prepared';
 import type { Tables } from './tables';
 
@@ -42,6 +43,7 @@ export class CompanyDb {
     readonly companyId: string,
     /** What `sql` is a transaction of. */
     private readonly database: object = sql,
+    private readonly groupCommit?: TransactionRunner<Kysely<Tables>>,
   ) {
     this.#sql = sql as AnyTable;
   }
@@ -96,6 +98,13 @@ export class CompanyDb {
   transaction<T>(work: (tx: CompanyDb) => Promise<T>): Promise<T> {
     const { companyId, database } = this;
     return this.#sql.transaction().execute(tx => work(new CompanyDb(tx, companyId, database)));
+  }
+
+  /** A `transaction` that may share its commit with concurrent ones. `callback` may run twice. */
+  runGroupedTransaction<T>(callback: (tx: CompanyDb) => Promise<T>): Promise<T> {
+    const { companyId, database, groupCommit } = this;
+    if (!groupCommit) return this.transaction(callback);
+    return groupCommit(tx => callback(new CompanyDb(tx, companyId, database)));
   }
 
   #start<Values extends object, Row>(

@@ -2,6 +2,7 @@ import { Kysely, sql } from 'kysely';
 import type { Logger } from 'pino';
 import { lastMigrationIn } from './catalog';
 import { CompanyDb } from './company-db';
+import { createGroupCommit } from './group-commit';
 import { isKnownMigration, migrate } from './migrations';
 import type { Tables } from './tables';
 
@@ -36,8 +37,13 @@ export async function openDatabase(address: DatabaseAddress, log: Logger): Promi
     await db.destroy();
     throw error;
   }
+  // PostgreSQL groups its own commits, and a shared transaction could deadlock on its row locks.
+  const groupCommit =
+    'file' in address
+      ? createGroupCommit<Kysely<Tables>>(callback => db.transaction().execute(callback))
+      : undefined;
   return {
-    forCompany: companyId => new CompanyDb(db, companyId),
+    forCompany: companyId => new CompanyDb(db, companyId, db, groupCommit),
     acrossCompanies: db,
     close: () => db.destroy(),
   };

@@ -49,7 +49,7 @@ export async function transactionWithFiles<T>(
   files: SampleFile[],
   work: (tx: CompanyDb) => Promise<T>,
 ): Promise<T> {
-  if (files.length === 0) return db.transaction(work);
+  if (files.length === 0) return db.runGroupedTransaction(work);
   const arriving = { purpose: 'arriving', createdAt: services.now() } as const;
   const rows = files.map(file => ({ ...omit(file, ['bytes']), ...arriving }));
   await db.insertMany('samples', rows);
