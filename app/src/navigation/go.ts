@@ -21,6 +21,9 @@ function isStacked(name: string): boolean {
 }
 
 export function openScreen(name: string, params?: object): void {
+  // Navigating to the current route would re-render every navigator and change nothing.
+  const currentRoute = navigationRef.getCurrentRoute();
+  if (currentRoute?.name === name && !currentRoute.params && !params) return;
   navigationRef.dispatch(
     isStacked(name)
       ? CommonActions.navigate(name, params)

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useOnline } from '../../hooks/useOnline';
 import { StreetMap } from '../../services/location/StreetMap';
@@ -10,8 +10,8 @@ interface Props extends FencePictureProps {
   mapEnabled: boolean;
 }
 
-export function FenceMap({ mapEnabled, ...picture }: Props): ReactElement {
+export const FenceMap = memo(function FenceMap({ mapEnabled, ...picture }: Props): ReactElement {
   const online = useOnline();
   const drawing = <FenceDrawing {...picture} />;
   return mapEnabled && online ? <StreetMap {...picture} fallback={drawing} /> : drawing;
-}
+});

@@ -1,6 +1,6 @@
 import type { Punch } from '@paband/core/api/punches';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../components/cards/Chip';
@@ -16,7 +16,16 @@ import type { Moment } from './useStanding';
 
 const CHIPS = { gap: SPACE.xs, maxWidth: '52%' } as const;
 
-function PunchLine({ punch }: { punch: Punch }): ReactElement {
+interface PunchLineProps {
+  punch: Punch;
+}
+
+/** Compares by value, because each queue update rebuilds the pending punch objects. */
+function arePropsEqual(previous: PunchLineProps, next: PunchLineProps): boolean {
+  return JSON.stringify(previous.punch) === JSON.stringify(next.punch);
+}
+
+const PunchLine = memo(function PunchLine({ punch }: PunchLineProps): ReactElement {
   const { t } = useTranslation();
   const { type, at, workDay, syncState, verifyResult } = punch;
   return (
@@ -34,7 +43,7 @@ function PunchLine({ punch }: { punch: Punch }): ReactElement {
       }
     />
   );
-}
+}, arePropsEqual);
 
 /** Answers "did it count?" long after the toast has gone. Latest first. */
 export function ShiftPunches({ record, standing }: Moment): ReactElement | null {

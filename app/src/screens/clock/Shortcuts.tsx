@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ShortcutTile } from '../../components/cards/ShortcutTile';
 import { Grid } from '../../components/layout/Grid';
@@ -15,7 +15,7 @@ const TILES = [
   ['MyBadge', QrCode],
 ] as const;
 
-export function Shortcuts(): ReactElement {
+export const Shortcuts = memo(function Shortcuts(): ReactElement {
   const { t } = useTranslation('clock');
   return (
     <Grid minWidth={64} gap="sm">
@@ -29,4 +29,4 @@ export function Shortcuts(): ReactElement {
       ))}
     </Grid>
   );
-}
+});

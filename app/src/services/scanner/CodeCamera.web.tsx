@@ -6,12 +6,15 @@ import type { CodeCameraProps, GreyFrame } from './types';
 
 const SCAN_EVERY_MS = 70;
 
-function greyFrame(video: HTMLVideoElement, canvas: HTMLCanvasElement): GreyFrame {
+function captureGreyFrame(video: HTMLVideoElement, canvas: HTMLCanvasElement): GreyFrame {
   const context = drawFrame(video, canvas);
   const { data, width, height } = context.getImageData(0, 0, canvas.width, canvas.height);
-  // Green alone is close enough to brightness for black on white.
-  const grey = new Uint8Array(width * height).map((_, pixel) => data[pixel * 4 + 1] ?? 0);
-  return { pixels: grey.buffer, width, height, bytesPerRow: width };
+  // The green channel approximates the luminance of a black and white code.
+  const luminance = new Uint8Array(width * height);
+  for (let index = 0; index < luminance.length; index++) {
+    luminance[index] = data[index * 4 + 1] ?? 0;
+  }
+  return { pixels: luminance.buffer, width, height, bytesPerRow: width };
 }
 
 export function CodeCamera({ onCode, paused, onError }: CodeCameraProps): ReactElement {
@@ -29,7 +32,7 @@ export function CodeCamera({ onCode, paused, onError }: CodeCameraProps): ReactE
       const canvas = document.createElement('canvas');
       while (scanning) {
         const video = videoRef.current;
-        const text = video?.videoWidth ? decodeQr(greyFrame(video, canvas)) : undefined;
+        const text = video?.videoWidth ? decodeQr(captureGreyFrame(video, canvas)) : undefined;
         if (text) report(text);
         await new Promise(resolve => setTimeout(resolve, SCAN_EVERY_MS));
       }
