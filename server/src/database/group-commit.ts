@@ -1,4 +1,4 @@
-export type TransactionCallback<Tx, Result> = (tx: Tx) => Promise<Result>;
+type TransactionCallback<Tx, Result> = (tx: Tx) => Promise<Result>;
 export type TransactionRunner<Tx> = <Result>(
   callback: TransactionCallback<Tx, Result>,
 ) => Promise<Result>;
