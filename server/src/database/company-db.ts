@@ -43,7 +43,7 @@ export class CompanyDb {
     readonly companyId: string,
     /** What `sql` is a transaction of. */
     private readonly database: object = sql,
-    private readonly groupCommit?: TransactionRunner<Kysely<Tables>>,
+    private readonly runGroupCommit?: TransactionRunner<Kysely<Tables>>,
   ) {
     this.#sql = sql as AnyTable;
   }
@@ -102,9 +102,9 @@ export class CompanyDb {
 
   /** A `transaction` that may share its commit with concurrent ones. `callback` may run twice. */
   runGroupedTransaction<T>(callback: (tx: CompanyDb) => Promise<T>): Promise<T> {
-    const { companyId, database, groupCommit } = this;
-    if (!groupCommit) return this.transaction(callback);
-    return groupCommit(tx => callback(new CompanyDb(tx, companyId, database)));
+    const { companyId, database, runGroupCommit } = this;
+    if (!runGroupCommit) return this.transaction(callback);
+    return runGroupCommit(tx => callback(new CompanyDb(tx, companyId, database)));
   }
 
   #start<Values extends object, Row>(

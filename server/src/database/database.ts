@@ -38,12 +38,12 @@ export async function openDatabase(address: DatabaseAddress, log: Logger): Promi
     throw error;
   }
   // PostgreSQL groups its own commits, and a shared transaction could deadlock on its row locks.
-  const groupCommit =
+  const runGroupCommit =
     'file' in address
       ? createGroupCommit<Kysely<Tables>>(callback => db.transaction().execute(callback))
       : undefined;
   return {
-    forCompany: companyId => new CompanyDb(db, companyId, db, groupCommit),
+    forCompany: companyId => new CompanyDb(db, companyId, db, runGroupCommit),
     acrossCompanies: db,
     close: () => db.destroy(),
   };

@@ -1,3 +1,8 @@
+import { chunk } from 'es-toolkit';
+
+/** Bounds the latency that a burst adds to the first callback of a group. */
+const MAX_GROUP_SIZE = 32;
+
 type TransactionCallback<Tx, Result> = (tx: Tx) => Promise<Result>;
 export type TransactionRunner<Tx> = <Result>(
   callback: TransactionCallback<Tx, Result>,
@@ -10,7 +15,7 @@ interface QueuedTransaction<Tx> {
 }
 
 /**
- * Runs all callbacks queued in one event loop iteration in a single transaction, so that they share
+ * Runs the callbacks queued in one event loop iteration in a single transaction, so that they share
  * one fsync. No promise resolves before the commit. If that transaction fails, each callback is
  * retried in its own, so a callback must have no side effects outside `tx`.
  */
@@ -19,13 +24,13 @@ export function createGroupCommit<Tx>(
 ): TransactionRunner<Tx> {
   const queue: QueuedTransaction<Tx>[] = [];
 
-  function commitSeparately(group: QueuedTransaction<Tx>[]): void {
+  function commitEachTransaction(group: QueuedTransaction<Tx>[]): void {
     for (const { callback, resolve, reject } of group) {
       runTransaction(callback).then(resolve, reject);
     }
   }
 
-  async function commitTogether(group: QueuedTransaction<Tx>[]): Promise<void> {
+  async function commitGroup(group: QueuedTransaction<Tx>[]): Promise<void> {
     const results: unknown[] = [];
     await runTransaction(async tx => {
       for (const { callback } of group) results.push(await callback(tx));
@@ -34,9 +39,10 @@ export function createGroupCommit<Tx>(
   }
 
   function flushQueue(): void {
-    const group = queue.splice(0);
-    if (group.length === 1) commitSeparately(group);
-    else commitTogether(group).catch(() => commitSeparately(group));
+    for (const group of chunk(queue.splice(0), MAX_GROUP_SIZE)) {
+      if (group.length === 1) commitEachTransaction(group);
+      else commitGroup(group).catch(() => commitEachTransaction(group));
+    }
   }
 
   return callback =>

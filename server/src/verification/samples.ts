@@ -42,6 +42,7 @@ export async function keepSamples(
 /**
  * Makes the files durable, runs the transaction, then removes those that it did not keep. Their
  * rows are written first, so a crash leaves no photo that the retention job cannot find.
+ * When `files` is empty, `work` joins a group commit and may run twice.
  */
 export async function transactionWithFiles<T>(
   services: Services,

@@ -70,7 +70,7 @@ async function store(
   return rows.map(row => [row.id, { row, retry: retries.get(row.id) }]);
 }
 
-/** The one transaction of an employee's punches: lock, judge, store. */
+/** Locks `employeeId`, then validates and stores `claims`. May be retried: write only through `tx`. */
 export async function recordClaims(
   visit: Visit<Caller>,
   tx: CompanyDb,
