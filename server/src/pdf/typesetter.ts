@@ -22,7 +22,7 @@ export interface LineStyle {
 const SHARE_OF_SPARE_WIDTH = { left: 0, center: 0.5, right: 1 };
 
 /** A run that is ready to draw. Its width is for a size of 1. */
-interface Piece {
+interface ShapedRun {
   width: number;
   draw(x: number, y: number, size: number): void;
 }
@@ -48,7 +48,7 @@ async function urduFonts(assetsDir: string, weight: Weight): Promise<UrduFonts> 
 export class Typesetter {
   readonly #glyphForms = new Map<string, PDFKit.PDFKitReference>();
   /** Keyed by weight and text. Labels repeat on every page, and Nastaliq shaping is slow. */
-  readonly #lineCache = new LRUCache<string, Piece[]>({ max: 200 });
+  readonly #lineCache = new LRUCache<string, ShapedRun[]>({ max: 200 });
 
   private constructor(
     readonly doc: PDFKit.PDFDocument,
@@ -67,21 +67,25 @@ export class Typesetter {
   /** Text that is too wide is made smaller, and at last cut short with an ellipsis. */
   line(text: string, style: LineStyle): void {
     const { align = 'left', weight = 'regular', color = 'black' } = style;
-    const pieces = this.#truncateLine(text, weight, style.width / (style.size * SMALLEST_SCALE));
-    const width = sumBy(pieces, piece => piece.width);
+    const shapedRuns = this.#truncateLine(
+      text,
+      weight,
+      style.width / (style.size * SMALLEST_SCALE),
+    );
+    const width = sumBy(shapedRuns, shapedRun => shapedRun.width);
     const size = Math.min(style.size, style.width / width);
     let x = style.x + (style.width - width * size) * SHARE_OF_SPARE_WIDTH[align];
     this.doc.fillColor(color);
-    for (const piece of pieces) {
-      piece.draw(x, style.y, size);
-      x += piece.width * size;
+    for (const shapedRun of shapedRuns) {
+      shapedRun.draw(x, style.y, size);
+      x += shapedRun.width * size;
     }
   }
 
-  #truncateLine(text: string, weight: Weight, maxWidth: number): Piece[] {
-    const pieces = this.#shapeLine(text, weight);
-    const width = sumBy(pieces, piece => piece.width);
-    if (width <= maxWidth || text === '…') return pieces;
+  #truncateLine(text: string, weight: Weight, maxWidth: number): ShapedRun[] {
+    const shapedRuns = this.#shapeLine(text, weight);
+    const width = sumBy(shapedRuns, shapedRun => shapedRun.width);
+    if (width <= maxWidth || text === '…') return shapedRuns;
     const characters = [...text];
     const prefixLength = Math.max(0, Math.floor((characters.length * maxWidth) / width) - 1);
     return this.#truncateLine(
@@ -91,18 +95,20 @@ export class Typesetter {
     );
   }
 
-  #shapeLine(text: string, weight: Weight): Piece[] {
+  #shapeLine(text: string, weight: Weight): ShapedRun[] {
     const key = `${weight} ${text}`;
-    const pieces =
+    const shapedRuns =
       this.#lineCache.get(key) ??
       visualRuns(text).map(run =>
-        run.script === 'urdu' ? this.#urduPiece(run, weight) : this.#latinPiece(run.text, weight),
+        run.script === 'urdu'
+          ? this.#shapeUrduRun(run, weight)
+          : this.#shapeLatinRun(run.text, weight),
       );
-    this.#lineCache.set(key, pieces);
-    return pieces;
+    this.#lineCache.set(key, shapedRuns);
+    return shapedRuns;
   }
 
-  #latinPiece(text: string, weight: Weight): Piece {
+  #shapeLatinRun(text: string, weight: Weight): ShapedRun {
     const { doc } = this;
     return {
       width: doc.font(weight, 1).widthOfString(text),
@@ -112,7 +118,7 @@ export class Typesetter {
     };
   }
 
-  #urduPiece(run: Run, weight: Weight): Piece {
+  #shapeUrduRun(run: Run, weight: Weight): ShapedRun {
     const { nastaliq, naskh } = this.urdu[weight];
     // Nastaliq lacks some letters of Sindhi names.
     const font = nastaliq.covers(run.text) ? nastaliq : naskh;

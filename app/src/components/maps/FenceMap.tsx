@@ -10,8 +10,8 @@ interface Props extends FencePictureProps {
   mapEnabled: boolean;
 }
 
-export const FenceMap = memo(function FenceMap({ mapEnabled, ...picture }: Props): ReactElement {
+export const FenceMap = memo(function FenceMap({ mapEnabled, ...mapProps }: Props): ReactElement {
   const online = useOnline();
-  const drawing = <FenceDrawing {...picture} />;
-  return mapEnabled && online ? <StreetMap {...picture} fallback={drawing} /> : drawing;
+  const drawing = <FenceDrawing {...mapProps} />;
+  return mapEnabled && online ? <StreetMap {...mapProps} fallback={drawing} /> : drawing;
 });
