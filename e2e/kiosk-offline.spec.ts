@@ -2,7 +2,7 @@ import { listCorrections } from '@paband/core/api/corrections';
 import { listDevices } from '@paband/core/api/devices';
 import { listPunchesInReview } from '@paband/core/api/review';
 import { getTimesheet } from '@paband/core/api/timesheet';
-import { HOUR, localDate, localTime } from '@paband/core/time/dates';
+import { HOUR, instantAt, localDate, localTime } from '@paband/core/time/dates';
 import { expect } from '@playwright/test';
 import { hire, sampleCompany } from '../dev/sample-company';
 import { badgeOf, pairingCodeOf } from '../dev/sample-kiosk';
@@ -11,6 +11,7 @@ import {
   expectToast,
   hireWithFace,
   ownPhotos,
+  SHIFT_HOURS,
   SHIFT_START,
   storedPunches,
   test,
@@ -62,7 +63,7 @@ test('a kiosk that restarts in 2020 warns, and the manager sees who scanned', as
   );
   const tablet = await Tablet.pairedWith(company, page);
   await tablet.cutOff();
-  await page.clock.setSystemTime('2020-01-01T09:00+05:00');
+  await page.clock.setSystemTime(instantAt('2020-01-01', SHIFT_HOURS.start));
   await tablet.restart();
   await expect(shown(page, 'This tablet’s clock is before its last contact')).toBeVisible();
 
